@@ -1,0 +1,5 @@
+import type {LocationService} from '@/services/LocationService';
+
+export function createPreviewLocation(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {StationClient} from '@/api/overpass/StationClient';
+
+export function createPreviewStationClient(): StationClient {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type {ScreenState} from './ScreenState';
+
+export const MAP_STATES: ScreenState[] = [];

@@ -1,0 +1,33 @@
+import {defineConfig} from '@playwright/test';
+import {execFileSync} from 'node:child_process';
+
+const port = Number(process.env.PORT ?? 8080);
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    timezoneId: 'Europe/London',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim(),
+    },
+  },
+  projects: [
+    {name: 'tests', testMatch: '*.spec.ts'},
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots.ts',
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+  webServer: {command: 'npm run dev', port, reuseExistingServer: true},
+});

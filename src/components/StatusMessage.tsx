@@ -1,0 +1,52 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {Icon, type IconGlyph} from './Icon';
+import {Text} from './Text';
+
+interface StatusMessageProps {
+  glyph: IconGlyph;
+  title: string;
+  help?: string;
+  /** The action that leads out of the state. */
+  children?: ReactNode;
+}
+
+/** Fills the space of an empty, denied or failed list. */
+export function StatusMessage({
+  glyph,
+  title,
+  help,
+  children,
+}: StatusMessageProps): ReactElement {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow px-9 py-6"
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}>
+      <View className="grow-[2]" />
+      <View className="h-[88px] w-[88px] items-center justify-center self-center rounded-full bg-accentTint">
+        <Icon glyph={glyph} color="accent" size={36} />
+      </View>
+      <Text
+        role="heading"
+        aria-live="polite"
+        size="heading"
+        weight="bold"
+        className="mt-5 text-center">
+        {title}
+      </Text>
+      {help !== undefined && (
+        <Text
+          size="secondary"
+          color="textSecondary"
+          className="mt-2 text-center">
+          {help}
+        </Text>
+      )}
+      <View className="mt-6 gap-2">{children}</View>
+      <View className="grow-[5]" />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,61 @@
+import {clsx} from 'clsx';
+import type {ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+// Tailwind finds class names by scanning the source, so each is written in full.
+const SIZE_CLASSES = {
+  display: 'text-display',
+  title: 'text-title',
+  heading: 'text-heading',
+  body: 'text-body',
+  secondary: 'text-secondary',
+  label: 'text-label',
+  caption: 'text-caption',
+};
+
+const WEIGHT_CLASSES = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
+
+const COLOR_CLASSES = {
+  text: 'text-text',
+  textSecondary: 'text-textSecondary',
+  accent: 'text-accent',
+  danger: 'text-danger',
+  white: 'text-white',
+  headerTextSecondary: 'text-headerTextSecondary',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof SIZE_CLASSES;
+  weight?: keyof typeof WEIGHT_CLASSES;
+  color?: TextColor;
+}
+
+export function Text({
+  size = 'body',
+  weight = 'regular',
+  color = 'text',
+  className,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={clsx(
+        SIZE_CLASSES[size],
+        WEIGHT_CLASSES[weight],
+        COLOR_CLASSES[color],
+        className,
+      )}
+      {...props}
+    />
+  );
+}
