@@ -1,1 +1,20 @@
-export interface StationClient {}
+import type {Station} from '@/models/station';
+import type {Coordinates} from '@/utils/distance';
+
+export type StationErrorKind =
+  'network' | 'timeout' | 'busy' | 'invalidResponse' | 'tooManyElements';
+
+export class StationError extends Error {
+  readonly kind: StationErrorKind;
+
+  constructor(kind: StationErrorKind) {
+    super(`Station request failed (kind: ${kind})`);
+    this.name = 'StationError';
+    this.kind = kind;
+  }
+}
+
+export interface StationClient {
+  /** Resolves to the stations around `centre`, nearest first. Rejects with a `StationError`. */
+  fetchStations(centre: Coordinates): Promise<Station[]>;
+}
