@@ -1,0 +1,2 @@
+export const OPENSTREETMAP_COPYRIGHT_URL =
+  'https://www.openstreetmap.org/copyright';
