@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+
+import type {NearbyCity} from '@/catalog/findNearestCities';
+import {CityRow} from '@/components/CityRow';
+import {Text} from '@/components/Text';
+import {useSetting} from '@/hooks/useSetting';
+import {formatDistance} from '@/utils/distance';
+
+interface NearbyCityListProps {
+  cities: NearbyCity[];
+}
+
+export function NearbyCityList({cities}: NearbyCityListProps): ReactElement {
+  const navigation = useNavigation();
+  const [unit] = useSetting('unit');
+  return (
+    <ScrollView className="flex-1">
+      {cities.map(({city, distanceKm}) => (
+        <CityRow
+          key={city.id}
+          city={city}
+          detail={
+            <Text weight="semibold" color="accent">
+              {formatDistance(distanceKm, unit)}
+            </Text>
+          }
+          onPress={() => navigation.navigate('CityDetail', {cityId: city.id})}
+        />
+      ))}
+    </ScrollView>
+  );
+}
