@@ -12,5 +12,5 @@ export const CITIES: City[] = (cityRecords as unknown as City[])
 const citiesById = new Map(CITIES.map(city => [city.id, city]));
 
 export function findCity(cityId: string): City | undefined {
-  return citiesById.get(cityId);
+  return citiesById.get(cityId.toLowerCase());
 }
