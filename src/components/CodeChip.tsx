@@ -1,4 +1,3 @@
-import {clsx} from 'clsx';
 import Copy from 'lucide-react-native/icons/copy';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
@@ -10,11 +9,9 @@ import {Text} from './Text';
 
 interface CodeChipProps {
   code: string;
-  /** Inverts the background, for use on a highlighted row. */
-  isOnTint?: boolean;
 }
 
-export function CodeChip({code, isOnTint}: CodeChipProps): ReactElement {
+export function CodeChip({code}: CodeChipProps): ReactElement {
   const {copyText} = useLinkActions();
   return (
     <Pressable
@@ -22,11 +19,7 @@ export function CodeChip({code, isOnTint}: CodeChipProps): ReactElement {
       aria-label={`Copy ${code}`}
       onPress={() => copyText(code)}
       className="min-h-touch justify-center active:opacity-50">
-      <View
-        className={clsx(
-          'flex-row items-center gap-1.5 rounded-code px-2.5 py-1.5',
-          isOnTint ? 'bg-background' : 'bg-accentTint',
-        )}>
+      <View className="flex-row items-center gap-1.5 rounded-code bg-accentTint px-2.5 py-1.5">
         <Text
           size="label"
           weight="semibold"

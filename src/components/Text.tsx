@@ -5,6 +5,10 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import {TEXT_SIZES} from '@/constants/typography';
+
+const LIMITED_FONT_SCALE = 1.3;
+
 // Tailwind finds class names by scanning the source, so each is written in full.
 const SIZE_CLASSES = {
   display: 'text-display',
@@ -38,12 +42,15 @@ export interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_CLASSES;
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: TextColor;
+  /** Limits growth with the user's font size, for text in a header that never scrolls away. */
+  hasLimitedScale?: boolean;
 }
 
 export function Text({
   size = 'body',
   weight = 'regular',
   color = 'text',
+  hasLimitedScale,
   className,
   ...props
 }: TextProps): ReactElement {
@@ -55,6 +62,10 @@ export function Text({
         COLOR_CLASSES[color],
         className,
       )}
+      {...(hasLimitedScale && {
+        maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+        style: TEXT_SIZES[size],
+      })}
       {...props}
     />
   );

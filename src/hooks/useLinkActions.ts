@@ -10,6 +10,7 @@ export interface LinkActions {
   callPhone(phone: string): Promise<void>;
   openInMaps(target: MapsTarget): Promise<void>;
   openWebPage(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 /** Each action that needs another app copies its text instead when that app is missing. */
@@ -47,6 +48,10 @@ export function useLinkActions(): LinkActions {
           copyWithToast(url, "Couldn't open the page — link copied");
         }
       },
+      shareText: text =>
+        links
+          .shareText(text)
+          .catch(() => copyWithToast(text, "Couldn't share — details copied")),
     };
   }, [clipboard, links]);
 }

@@ -1,0 +1,53 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {CodeChip} from '@/components/CodeChip';
+import {IconBadge} from '@/components/IconBadge';
+import {Note} from '@/components/Note';
+import {Text} from '@/components/Text';
+import type {Bank} from '@/models/catalog';
+
+import {DetailRow} from '../../components/DetailRow';
+
+interface BankRowProps {
+  bank: Bank;
+}
+
+/** The code of a restricted bank is struck out and cannot be copied. */
+export function BankRow({
+  bank: {id, name, swift, restriction},
+}: BankRowProps): ReactElement {
+  return (
+    <DetailRow id={id} className="py-2.5">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-3">
+        <View className="min-w-[150px] grow basis-0 flex-row items-center gap-3">
+          <IconBadge glyph={Landmark} />
+          <Text weight="semibold" className="flex-1">
+            {name}
+          </Text>
+        </View>
+        {restriction ? (
+          <Text
+            size="label"
+            weight="semibold"
+            color="textSecondary"
+            className="line-through">
+            {swift}
+          </Text>
+        ) : (
+          <CodeChip code={swift} />
+        )}
+      </View>
+      {restriction && (
+        <Note
+          glyph={Ban}
+          color="danger"
+          text={restriction.note}
+          className="py-1"
+        />
+      )}
+    </DetailRow>
+  );
+}

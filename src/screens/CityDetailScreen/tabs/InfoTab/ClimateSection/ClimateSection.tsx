@@ -1,0 +1,5 @@
+import type {City} from '@/models/city';
+
+export function ClimateSection(_props: {city: City}): null {
+  return null;
+}

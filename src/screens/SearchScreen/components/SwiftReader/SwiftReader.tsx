@@ -1,0 +1,3 @@
+export function SwiftReader(_props: {query: string}): null {
+  return null;
+}
