@@ -19,7 +19,7 @@ export function createPreviewServices(): Services {
     links: createPreviewLinks(),
     location: createPreviewLocation(),
     stationClient: createPreviewStationClient(),
-    aiClients: createPreviewAiClients(),
+    aiClients: createPreviewAiClients(createBrowserSecureStore()),
     TileMap: null,
   };
 }

@@ -1,5 +1,11 @@
+import {createAiClients} from '@/api/ai/createAiClients';
 import type {Services} from '@/services/Services';
+import type {SecureStore} from '@/services/stores';
 
-export function createPreviewAiClients(): Services['aiClients'] {
-  return {primary: {}, alternate: {}};
+import {getStubUrl} from '../scenario';
+
+export function createPreviewAiClients(
+  secureStore: SecureStore,
+): Services['aiClients'] {
+  return createAiClients({secureStore, getBaseUrl: () => getStubUrl('ai')});
 }
