@@ -1,0 +1,5 @@
+import {Platform, type TextStyle} from 'react-native';
+
+export const CODE_FONT_STYLE: TextStyle = {
+  fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+};
