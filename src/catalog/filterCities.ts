@@ -1,0 +1,20 @@
+import type {City} from '@/models/city';
+
+import {CITIES} from './cities';
+import {normalizeSearchText} from './search/normalizeSearchText';
+
+/** The cities with `query` in any of their names or in their country's. Those whose name starts with it come first. */
+export function filterCities(query: string): City[] {
+  const normalizedQuery = normalizeSearchText(query.trim());
+  const prefixMatches = CITIES.filter(city =>
+    normalizeSearchText(city.name).startsWith(normalizedQuery),
+  );
+  const otherMatches = CITIES.filter(
+    city =>
+      !prefixMatches.includes(city) &&
+      [city.name, city.localName, city.country, ...city.aliases].some(name =>
+        normalizeSearchText(name).includes(normalizedQuery),
+      ),
+  );
+  return [...prefixMatches, ...otherMatches];
+}
