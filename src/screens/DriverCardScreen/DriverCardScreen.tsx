@@ -1,12 +1,20 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '@/components/Screen';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {findCity} from '@/catalog/cities';
+import {findFacility} from '@/catalog/rows';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
+import type {StackScreenProps} from '@/models/routes';
 
-export function DriverCardScreen(): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title="DriverCard" />
-    </Screen>
+import {DriverCard} from './components/DriverCard';
+
+export function DriverCardScreen({
+  route,
+}: StackScreenProps<'DriverCard'>): ReactElement {
+  const facility = findFacility(route.params.facilityId);
+  const city = facility && findCity(facility.cityId);
+  return facility && city ? (
+    <DriverCard facility={facility} city={city} />
+  ) : (
+    <NotFoundScreen title="This place isn't in the guide" />
   );
 }

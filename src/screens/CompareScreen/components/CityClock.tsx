@@ -1,0 +1,25 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {currentMinuteAtom} from '@/atoms/clock';
+import {Text} from '@/components/Text';
+import {getWallClock} from '@/utils/time';
+
+interface CityClockProps {
+  timeZone: string;
+}
+
+export function CityClock({timeZone}: CityClockProps): ReactElement {
+  const wallClock = getWallClock(timeZone, useAtomValue(currentMinuteAtom));
+  return (
+    <View accessible>
+      <Text size="display" weight="bold" color="white">
+        {wallClock.format('HH:mm')}
+      </Text>
+      <Text size="label" color="headerTextSecondary">
+        {wallClock.format('ddd D MMM')}
+      </Text>
+    </View>
+  );
+}
