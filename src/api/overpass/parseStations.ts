@@ -34,38 +34,34 @@ const elementSchema = v.variant('type', [
   }),
 ]);
 
-type OverpassElement = v.InferOutput<typeof elementSchema>;
-
-function parseElements(body: unknown): OverpassElement[] {
+function getElements(body: unknown): unknown[] {
   const response = v.safeParse(responseSchema, body);
   if (!response.success) {
     throw new StationError('invalidResponse');
   }
+  const {elements, remark} = response.output;
   // A query that runs out of time or memory still has status 200, with some or none of its elements.
-  if (response.output.remark) {
+  if (remark) {
     throw new StationError('busy');
   }
-  if (response.output.elements.length > MAX_ELEMENT_COUNT) {
+  if (elements.length > MAX_ELEMENT_COUNT) {
     throw new StationError('tooManyElements');
   }
-  const elements = v.safeParse(
-    v.array(elementSchema),
-    response.output.elements,
-    {abortEarly: true},
-  );
-  if (!elements.success) {
-    throw new StationError('invalidResponse');
-  }
-  return elements.output;
+  return elements;
 }
 
-function convertToStation(
-  element: OverpassElement,
-  centre: Coordinates,
-): Station | null {
+/** Returns null for a valid element that is not a usable station. */
+function parseElement(input: unknown, centre: Coordinates): Station | null {
+  const result = v.safeParse(elementSchema, input);
+  // Skipping it could cache a broken response as a short or empty list.
+  if (!result.success) {
+    throw new StationError('invalidResponse');
+  }
+  const element = result.output;
   const position = element.type === 'node' ? element : element.center;
   const names = getStationNames(element.tags);
-  if (!position || !names || !isOpenStation(element.tags)) {
+  const type = getStationType(element.tags);
+  if (!position || !names || !type || !isOpenStation(element.tags)) {
     return null;
   }
   return {
@@ -73,7 +69,7 @@ function convertToStation(
     id: `${element.type}/${element.id}`,
     name: names.name,
     localName: names.localName,
-    type: getStationType(element.tags),
+    type,
     lat: position.lat,
     lon: position.lon,
     distanceKm: calculateDistanceKm(centre, position),
@@ -82,8 +78,8 @@ function convertToStation(
 
 /** Converts the JSON `body` of an Overpass response to stations, nearest to `centre` first. Throws a `StationError`. */
 export function parseStations(body: unknown, centre: Coordinates): Station[] {
-  const stations = parseElements(body)
-    .map(element => convertToStation(element, centre))
+  const stations = getElements(body)
+    .map(element => parseElement(element, centre))
     .filter(station => station !== null)
     .filter(station => station.distanceKm <= STATION_RADIUS_KM);
   return mergeDuplicateStations(stations, centre).sort(

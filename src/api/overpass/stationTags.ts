@@ -37,7 +37,8 @@ export function isOpenStation(tags: Tags): boolean {
   );
 }
 
-export function getStationType(tags: Tags): StationType {
+/** Returns null for a tram stop that is mapped as a station. */
+export function getStationType(tags: Tags): StationType | null {
   const modes = splitValues(tags.station);
   if (modes.some(mode => METRO_MODES.includes(mode))) {
     return 'metro';
@@ -46,7 +47,10 @@ export function getStationType(tags: Tags): StationType {
   if (modes.includes('train') || tags.train === 'yes') {
     return 'train';
   }
-  return METRO_MODES.some(mode => tags[mode] === 'yes') ? 'metro' : 'train';
+  if (METRO_MODES.some(mode => tags[mode] === 'yes')) {
+    return 'metro';
+  }
+  return modes.includes('tram') || tags.tram === 'yes' ? null : 'train';
 }
 
 /** Returns null for an unnamed element. */
