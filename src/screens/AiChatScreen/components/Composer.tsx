@@ -12,7 +12,7 @@ import {TextField} from '@/components/TextField';
 import {CharacterCounter} from './CharacterCounter';
 import {CityChip} from './CityChip';
 
-const INPUT_STYLE = {maxHeight: 120};
+const INPUT_STYLE = {maxHeight: 120, paddingTop: 12, paddingBottom: 12};
 
 export function Composer(): ReactElement {
   const [draft, setDraft] = useAtom(draftAtom);
@@ -49,7 +49,7 @@ export function Composer(): ReactElement {
         />
       </View>
       <Text size="caption" color="textSecondary" className="text-center">
-        AI answers can be wrong. Check key details.
+        AI answers can be wrong, so check them.
       </Text>
     </View>
   );

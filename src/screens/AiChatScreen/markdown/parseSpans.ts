@@ -51,6 +51,9 @@ function parseSpan(token: Token, format: SpanFormat): Span[] {
       return [{...format, isCode: true, text: token.text}];
     case 'br':
       return [{text: '\n'}];
+    // The list's marker already shows it.
+    case 'checkbox':
+      return [];
     case 'html':
       // `<br>` is the only way to break a line in a table cell. Other tags show as typed.
       return [
