@@ -31,6 +31,7 @@ export interface Bank extends CatalogRow {
   swift: string;
   /** Present when transfers to the code fail or are prohibited. */
   restriction?: {note: string; source: string};
+  displayNote?: string;
 }
 
 export type FacilityKind = 'hospital' | 'hotel';

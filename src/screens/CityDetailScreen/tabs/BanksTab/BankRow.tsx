@@ -17,7 +17,7 @@ interface BankRowProps {
 
 /** The code of a restricted bank is struck out and cannot be copied. */
 export function BankRow({
-  bank: {id, name, swift, restriction},
+  bank: {id, name, swift, restriction, displayNote},
 }: BankRowProps): ReactElement {
   return (
     <DetailRow id={id} className="py-2.5">
@@ -48,6 +48,7 @@ export function BankRow({
           className="py-1"
         />
       )}
+      {displayNote && <Note text={displayNote} className="py-1" />}
     </DetailRow>
   );
 }
