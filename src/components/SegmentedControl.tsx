@@ -36,13 +36,18 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const {track, thumb, selectedColor} = VARIANTS[variant];
+  const values = Object.keys(options) as Value[];
+  // A minimum rather than a fixed share, so that segments wrap in large text.
+  const equalShareStyle = {
+    minWidth: `${Math.floor(100 / values.length)}%`,
+  } as const;
   return (
     <View
       role="radiogroup"
       aria-label={label}
       className={clsx('flex-row flex-wrap rounded-card', track, className)}
       style={variant === 'floating' && FLOATING_SHADOW}>
-      {(Object.keys(options) as Value[]).map(value => {
+      {values.map(value => {
         const isSelected = value === selectedValue;
         return (
           <Pressable
@@ -50,6 +55,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
+            style={variant === 'inset' && equalShareStyle}
             className="min-h-touch min-w-touch grow p-1 active:opacity-60">
             <View
               className={clsx(

@@ -13,11 +13,13 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 export const MAX_RESULT_COUNT = 50;
 
-/** Within one rank: by kind, then the closest text, then the shortest title. */
+/** Within one rank: by kind, cities before their airports, then the closest text, then the shortest title. */
 function compareMatches(first: SearchMatch, second: SearchMatch): number {
   return (
     SEARCH_KINDS.indexOf(first.entry.kind) -
       SEARCH_KINDS.indexOf(second.entry.kind) ||
+    Number(first.entry.rowId !== undefined) -
+      Number(second.entry.rowId !== undefined) ||
     first.matchedText.length - second.matchedText.length ||
     first.entry.title.length - second.entry.title.length
   );

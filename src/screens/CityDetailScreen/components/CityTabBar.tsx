@@ -31,7 +31,7 @@ export function CityTabBar({
       role="tablist"
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0 border-b border-divider"
-      contentContainerClassName="grow justify-between px-2.5"
+      contentContainerClassName="grow justify-between px-3"
       {...scrollViewProps}>
       {CITY_TABS.map(tab => {
         const isSelected = tab === selectedTab;
@@ -42,7 +42,7 @@ export function CityTabBar({
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}
             onLayout={event => recordItemLayout(tab, event)}
-            className="min-w-touch items-center px-2.5 active:opacity-50">
+            className="min-w-touch items-center px-2 active:opacity-50">
             <View
               className={clsx(
                 'min-h-12 justify-center border-b-2 pt-0.5',

@@ -2,6 +2,8 @@ import {clsx} from 'clsx';
 import {type ReactElement, type ReactNode, useContext} from 'react';
 import {View} from 'react-native';
 
+import {IsOnTintContext} from '@/components/CodeChip';
+
 import {HighlightedRowIdContext} from '../HighlightedRowIdContext';
 import {ScrollToRowContext} from './DetailList';
 
@@ -31,7 +33,7 @@ export function DetailRow({
       className={clsx(rowClassName, 'bg-accentTint')}
       onLayout={event => scrollToRow?.(event.nativeEvent.layout.y)}>
       <View className="absolute inset-y-0 left-0 w-[3px] bg-accent" />
-      {children}
+      <IsOnTintContext value>{children}</IsOnTintContext>
     </View>
   );
 }

@@ -53,7 +53,7 @@ export const SearchResults = memo(function SearchResultList({
       <StatusMessage
         glyph={SearchX}
         title={`No results for '${query}'`}
-        help="Check the spelling, or try the start of a name or code.">
+        help="Check the spelling, or try fewer letters.">
         <SwiftReader query={query} />
       </StatusMessage>
     );

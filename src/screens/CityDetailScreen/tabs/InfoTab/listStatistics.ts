@@ -24,12 +24,12 @@ export function listStatistics(city: City): Statistic[] {
   return [
     {
       glyph: Users,
-      label: appendYear('Urban population', city.populationYear),
+      label: appendYear('Urban pop.', city.populationYear),
       value: formatPopulation(city.population),
     },
     metroPopulation !== null && {
       glyph: Building2,
-      label: appendYear('Metro population', metroPopulation.year),
+      label: appendYear('Metro pop.', metroPopulation.year),
       value: formatPopulation(metroPopulation.value),
     },
     areaKm2 !== null && {
@@ -39,7 +39,7 @@ export function listStatistics(city: City): Statistic[] {
     },
     gdpUsdBillions !== null && {
       glyph: TrendingUp,
-      label: appendYear('GDP estimate', city.gdpYear),
+      label: appendYear('GDP est.', city.gdpYear),
       value: `US$${formatNumber(gdpUsdBillions)}B`,
     },
     elevationM !== null && {
