@@ -13,7 +13,7 @@ const PIN_STYLE = {padding: 4};
 // Without a width, the callout's text wraps to the width of the pin.
 const CALLOUT_STYLE = {width: 248, padding: 4};
 
-export const GoogleCityMarker = memo(function GoogleCityMarker({
+function GoogleCityMarkerBase({
   city,
   lat,
   lon,
@@ -44,4 +44,6 @@ export const GoogleCityMarker = memo(function GoogleCityMarker({
       </MapCallout>
     </Marker>
   );
-});
+}
+
+export const GoogleCityMarker = memo(GoogleCityMarkerBase);

@@ -1,0 +1,62 @@
+import {type ReactElement, memo} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+
+import {PIN_DIAMETER} from '@/constants/map';
+import type {MapStyle} from '@/models/settings';
+
+import {getPinCenter, getPinDiameter} from '../geometry/pinGeometry';
+import type {Pin} from '../geometry/pins';
+import {FlagPin} from './FlagPin';
+import {PinName} from './PinName';
+
+interface CityPinProps {
+  pin: Pin;
+  worldSize: DerivedValue<number>;
+  /** The map style that the city's name is drawn on. Null leaves the name out. */
+  labelStyle: MapStyle | null;
+  onSelect: (pin: Pin) => void;
+}
+
+function CityPinBase({
+  pin,
+  worldSize,
+  labelStyle,
+  onSelect,
+}: CityPinProps): ReactElement {
+  const {city, placement, label} = pin;
+  const zoomStyle = useAnimatedStyle(() => {
+    const {x, y} = getPinCenter(placement, worldSize.get());
+    const scale = getPinDiameter(worldSize.get()) / PIN_DIAMETER;
+    return {transform: [{translateX: x}, {translateY: y}, {scale}]};
+  });
+
+  return (
+    <Animated.View style={[styles.pin, zoomStyle]}>
+      <Pressable
+        testID="map-pin"
+        role="button"
+        aria-label={`${city.name}, ${city.country}`}
+        onPress={() => onSelect(pin)}>
+        <FlagPin city={city} />
+      </Pressable>
+      {label && labelStyle && (
+        <PinName
+          name={city.name}
+          label={label}
+          worldSize={worldSize}
+          mapStyle={labelStyle}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+export const CityPin = memo(CityPinBase);
+
+const styles = StyleSheet.create({
+  pin: {position: 'absolute', left: -PIN_DIAMETER / 2, top: -PIN_DIAMETER / 2},
+});
