@@ -59,7 +59,7 @@ export function formatTemperature(
 }
 
 export function formatRainfall(precipitationMm: number): string {
-  return `${formatNumber(precipitationMm)} mm`;
+  return `${formatNumber(precipitationMm)}\u00a0mm`;
 }
 
 /** Formats the origin of `normals` as "Averages, 1991–2020". */

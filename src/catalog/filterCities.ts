@@ -5,7 +5,7 @@ import {normalizeSearchText} from './search/normalizeSearchText';
 
 /** The cities with `query` in any of their names or in their country's. Those whose name starts with it come first. */
 export function filterCities(query: string): City[] {
-  const normalizedQuery = normalizeSearchText(query.trim());
+  const normalizedQuery = normalizeSearchText(query);
   const prefixMatches = CITIES.filter(city =>
     normalizeSearchText(city.name).startsWith(normalizedQuery),
   );

@@ -23,7 +23,7 @@ export function CompareScreen({
   }
 
   if (!first || !second) {
-    return <NotFoundScreen title="This city isn't in the guide" />;
+    return <NotFoundScreen title="City not found" />;
   }
   if (first === second) {
     return (

@@ -15,6 +15,6 @@ export function DriverCardScreen({
   return facility && city ? (
     <DriverCard facility={facility} city={city} />
   ) : (
-    <NotFoundScreen title="This place isn't in the guide" />
+    <NotFoundScreen title="Hospital or hotel not found" />
   );
 }

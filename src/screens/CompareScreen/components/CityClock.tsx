@@ -14,7 +14,7 @@ export function CityClock({timeZone}: CityClockProps): ReactElement {
   const wallClock = getWallClock(timeZone, useAtomValue(currentMinuteAtom));
   return (
     <View accessible>
-      <Text size="display" weight="bold" color="white">
+      <Text size="display" weight="bold" color="white" hasLimitedScale>
         {wallClock.format('HH:mm')}
       </Text>
       <Text size="label" color="headerTextSecondary">

@@ -34,7 +34,8 @@ export function Comparison({cities, onChange}: ComparisonProps): ReactElement {
           size="heading"
           weight="bold"
           color="white"
-          className="flex-1">
+          className="flex-1"
+          hasLimitedScale>
           Compare
         </Text>
         <IconButton

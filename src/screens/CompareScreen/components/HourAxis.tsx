@@ -14,7 +14,7 @@ export function HourAxis(): ReactElement {
           key={label}
           size="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={2}
+          hasLimitedScale
           className="w-10 text-center">
           {label}
         </Text>

@@ -62,7 +62,7 @@ export function WorkingHoursComparison(cities: CityPair): ReactElement {
       ) : (
         <Text weight="semibold">No overlap</Text>
       )}
-      <Note text="Counts 09:00 to 17:00 in each city, even on weekends and holidays." />
+      <Note text="Counts 09:00 to 17:00 in each city, even on weekends and holidays. The line marks the time now." />
     </Section>
   );
 }

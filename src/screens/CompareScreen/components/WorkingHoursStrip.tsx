@@ -43,20 +43,22 @@ export function WorkingHoursStrip({
           {ranges.map(formatMinuteRange).join(', ')}
         </Text>
       </View>
-      <View className="h-5 rounded-sm bg-surface">
-        {ranges.map(range => (
-          <View
-            key={range.start}
-            className="absolute h-full rounded-sm bg-iconMuted"
-            style={getRangeStyle(range)}
-          />
-        ))}
-        {overlap && (
-          <View
-            className="absolute h-full rounded-sm bg-accent"
-            style={getRangeStyle(overlap)}
-          />
-        )}
+      <View>
+        <View className="h-5 overflow-hidden rounded-sm bg-surface">
+          {ranges.map(range => (
+            <View
+              key={range.start}
+              className="absolute h-full bg-iconMuted"
+              style={getRangeStyle(range)}
+            />
+          ))}
+          {overlap && (
+            <View
+              className="absolute h-full bg-accent"
+              style={getRangeStyle(overlap)}
+            />
+          )}
+        </View>
         <View
           className="absolute -top-0.5 -ml-px h-6 w-0.5 rounded-full bg-text"
           style={{left: convertToPercentage(currentMinute)}}

@@ -24,19 +24,21 @@ interface DriverCardProps {
 
 export function DriverCard({facility, city}: DriverCardProps): ReactElement {
   const {copyText, callPhone} = useLinkActions();
-  const cityNames = [...new Set([city.localName, city.name])].join(' · ');
+  const cityNames = city.localName.includes(city.name)
+    ? city.localName
+    : `${city.localName} · ${city.name}`;
   return (
     <Screen>
       <ScreenHeader title="Please take me here" hasBackButton />
       <ScrollView contentContainerClassName="grow justify-center gap-5 px-gutter pb-6 pt-2">
-        <LargeText text={facility.name} weight="bold" maxFontSize={40} />
+        <LargeText text={facility.name} weight="bold" maxFontSize={38} />
         <View className="h-1 w-12 rounded-full bg-accent" />
         <View className="gap-2">
           <LargeText text={facility.address} weight="medium" maxFontSize={34} />
           <LargeText text={cityNames} color="textSecondary" maxFontSize={28} />
         </View>
         <Pressable
-          role="button"
+          role="link"
           aria-label={`Call ${facility.phoneDisplay}`}
           onPress={() => callPhone(facility.phone)}
           className="min-h-touch flex-row items-center gap-3 active:opacity-50">
@@ -45,7 +47,8 @@ export function DriverCard({facility, city}: DriverCardProps): ReactElement {
             size="title"
             weight="semibold"
             color="accent"
-            className="shrink">
+            className="shrink"
+            hasLimitedScale>
             {facility.phoneDisplay}
           </Text>
         </Pressable>

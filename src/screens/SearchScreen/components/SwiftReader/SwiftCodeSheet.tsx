@@ -21,12 +21,12 @@ export function SwiftCodeSheet({
   ...sheetProps
 }: SwiftCodeSheetProps): ReactElement {
   return (
-    <BottomSheet title={`If ${swiftCode.code} is a SWIFT code`} {...sheetProps}>
+    <BottomSheet title="As a SWIFT code" {...sheetProps}>
       <ScrollView contentContainerClassName="px-gutter">
         <Note
           glyph={TriangleAlert}
           color="danger"
-          text="This code isn't in the guide and may not exist. Confirm it with the bank before you send money."
+          text={`${swiftCode.code} isn't in the guide and may not exist. Confirm the code with the bank before you send money.`}
           className="my-1 rounded-card bg-dangerTint p-3"
         />
         {describeSwiftParts(swiftCode).map(({name, characters, meaning}) => (
@@ -34,7 +34,7 @@ export function SwiftCodeSheet({
             key={name}
             accessible
             className="flex-row flex-wrap items-center gap-x-3 gap-y-1 border-b border-divider py-2.5">
-            <View className="min-w-[72px] items-center rounded-code bg-surface px-2 py-2">
+            <View className="min-w-[84px] items-center rounded-code bg-surface px-2 py-2">
               <Text weight="bold" className="tracking-[0.5px]">
                 {characters}
               </Text>

@@ -17,9 +17,9 @@ export function ClimateSection({
     return null;
   }
   return (
-    <View className="gap-3 pt-4">
+    <View className="gap-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text role="heading" weight="bold">
+        <Text role="heading" size="heading" weight="bold">
           Climate
         </Text>
         {climate !== null && (

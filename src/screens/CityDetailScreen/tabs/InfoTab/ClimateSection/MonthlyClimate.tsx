@@ -14,6 +14,7 @@ import {useCurrentMonthIndex} from '@/hooks/useCurrentMonthIndex';
 import {useSetting} from '@/hooks/useSetting';
 import type {ClimateNormals} from '@/models/city';
 
+import {ChartLegend} from './ChartLegend';
 import {ClimateChart} from './ClimateChart';
 
 interface MonthlyClimateProps {
@@ -46,6 +47,7 @@ export function MonthlyClimate({
   return (
     <>
       <ClimateChart normals={normals} unit={unit} {...selection} />
+      <ChartLegend unit={unit} />
       <View className="rounded-card bg-surface">
         <MonthStepper {...selection} />
         <View className="flex-row flex-wrap justify-center gap-y-2 px-3 pb-3">
