@@ -38,6 +38,7 @@ function createQueryClient(): QueryClient {
 export function App({services, onReady}: AppProps): ReactElement {
   const [atomStore] = useState(() => createAtomStore(services));
   const [queryClient] = useState(createQueryClient);
+  const [hasRestarted, setHasRestarted] = useState(false);
 
   useEffect(
     () =>
@@ -56,8 +57,12 @@ export function App({services, onReady}: AppProps): ReactElement {
               <RootSiblingParent>
                 <ErrorBoundary
                   FallbackComponent={CrashScreen}
-                  onError={onReady}>
-                  <RootNavigator onReady={onReady} />
+                  onError={onReady}
+                  onReset={() => setHasRestarted(true)}>
+                  <RootNavigator
+                    ignoresLaunchLink={hasRestarted}
+                    onReady={onReady}
+                  />
                 </ErrorBoundary>
               </RootSiblingParent>
             </QueryClientProvider>

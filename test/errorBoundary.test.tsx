@@ -25,10 +25,10 @@ it('replaces a screen that throws with a message', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
-it('restarts the app from that message', async () => {
+it('restarts at the tabs, not at the launch link', async () => {
   await crashBanksTab();
 
   await pressButton('Restart');
 
-  expect(await screen.findByRole('heading', {name: 'Paris'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Cities'})).toBeOnTheScreen();
 });

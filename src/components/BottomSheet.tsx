@@ -47,6 +47,8 @@ export function BottomSheet({
           <Animated.View entering={ENTER_ANIMATION} style={SHRINK_STYLE}>
             <View
               className="shrink rounded-t-sheet bg-background pt-6"
+              // A flattened view would not receive VoiceOver's escape gesture.
+              collapsable={false}
               onAccessibilityEscape={onClose}>
               <Text
                 role="heading"

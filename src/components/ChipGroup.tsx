@@ -28,6 +28,7 @@ export function ChipGroup<Value extends string>({
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
       contentContainerClassName="gap-2 px-gutter"
       {...scrollViewProps}>

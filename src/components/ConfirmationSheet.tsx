@@ -29,7 +29,9 @@ export function ConfirmationSheet({
 
   return (
     <BottomSheet {...sheetProps}>
-      <ScrollView contentContainerClassName="gap-2 px-gutter">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-gutter">
         <Text size="secondary" color="textSecondary" className="pb-4">
           {message}
         </Text>

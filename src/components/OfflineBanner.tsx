@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -19,13 +20,15 @@ export function OfflineBanner({
   message,
   className,
 }: OfflineBannerProps): ReactElement | null {
-  if (useAtomValue(isOnlineAtom)) {
+  const isOnline = useAtomValue(isOnlineAtom);
+  useAnnouncement(isOnline ? null : message);
+  if (isOnline) {
     return null;
   }
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       className={clsx(
         'mx-gutter flex-row items-center gap-2 self-center rounded-sheet bg-overlay px-3.5 py-1.5',
         className,

@@ -1,6 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import {Icon, type IconGlyph} from './Icon';
 import {Text} from './Text';
 
@@ -19,6 +21,7 @@ export function StatusMessage({
   help,
   children,
 }: StatusMessageProps): ReactElement {
+  useAnnouncement(title);
   return (
     <ScrollView
       className="flex-1"
@@ -31,7 +34,7 @@ export function StatusMessage({
       </View>
       <Text
         role="heading"
-        aria-live="polite"
+
         size="heading"
         weight="bold"
         className="mt-5 text-center">

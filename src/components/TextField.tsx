@@ -34,7 +34,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
         // A line height would push single-line text off centre on iOS.
         className="min-h-touch min-w-0 flex-1 px-0 py-2.5 font-regular text-[1rem] text-text"
         {...inputProps}

@@ -13,21 +13,26 @@ import {PrivacyScreen} from '@/screens/PrivacyScreen/PrivacyScreen';
 import {SearchScreen} from '@/screens/SearchScreen/SearchScreen';
 
 import {TabNavigator} from './TabNavigator';
-import {LINKING} from './linking';
+import {LINKING, LINKING_WITHOUT_LAUNCH_LINK} from './linking';
 import {useNavigationTheme} from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 interface RootNavigatorProps {
+  /** True after a crash, which the launch link may have caused. */
+  ignoresLaunchLink: boolean;
   onReady?: () => void;
 }
 
 // With Metro's inline requires, `getComponent` defers loading a screen's modules until it opens.
-export function RootNavigator({onReady}: RootNavigatorProps): ReactElement {
+export function RootNavigator({
+  ignoresLaunchLink,
+  onReady,
+}: RootNavigatorProps): ReactElement {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={ignoresLaunchLink ? LINKING_WITHOUT_LAUNCH_LINK : LINKING}
       theme={theme}
       onReady={onReady}
       documentTitle={{formatter: () => APP_NAME}}>

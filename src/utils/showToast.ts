@@ -1,4 +1,9 @@
-import {AccessibilityInfo, Appearance, Dimensions} from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  Dimensions,
+  Keyboard,
+} from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import {getThemeColors} from '@/constants/colors';
@@ -19,7 +24,8 @@ export function showToast(message: string): void {
   const colors = getThemeColors(Appearance.getColorScheme());
   visibleToast = Toast.show(message, {
     duration: DURATION_MS,
-    position: -BOTTOM_OFFSET,
+    // The library keeps a toast above the keyboard on iOS only.
+    position: Keyboard.isVisible() ? Toast.positions.TOP : -BOTTOM_OFFSET,
     backgroundColor: colors.overlay,
     opacity: 1,
     shadow: false,
