@@ -20,7 +20,8 @@ const INHABITED_CONTINENTS = CONTINENTS.filter(continent =>
 
 export function MapScreen(): ReactElement {
   const [focus, setFocus] = useState<MapFocus>({area: 'world'});
-  const {viewport, stripHeight, onMapLayout, onFreeAreaLayout} = useMapLayout();
+  const {viewport, stripHeight, onMapLayout, onFreeAreaLayout, onStripLayout} =
+    useMapLayout();
 
   return (
     <Screen>
@@ -52,7 +53,9 @@ export function MapScreen(): ReactElement {
           pointerEvents="box-none"
           className="flex-1 justify-end"
           onLayout={onFreeAreaLayout}>
-          {focus.area === 'world' && stripHeight > 0 && <CityStrip />}
+          {focus.area === 'world' && stripHeight > 0 && (
+            <CityStrip onLayout={onStripLayout} />
+          )}
         </View>
         <MapControls onShowWorld={() => setFocus({area: 'world'})} />
       </View>

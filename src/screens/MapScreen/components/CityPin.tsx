@@ -40,6 +40,7 @@ function CityPinBase({
         testID="map-pin"
         role="button"
         aria-label={`${city.name}, ${city.country}`}
+        className="active:opacity-60"
         onPress={() => onSelect(pin)}>
         <FlagPin city={city} />
       </Pressable>

@@ -1,6 +1,6 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, type ViewProps} from 'react-native';
 
 import {favouriteIdsAtom} from '@/atoms/favourites';
 import {findCity} from '@/catalog/cities';
@@ -17,7 +17,9 @@ const SUGGESTED_CITY_IDS = [
 ];
 
 /** The favourites with their local times, or suggestions until there are any. */
-export function CityStrip(): ReactElement {
+export function CityStrip({
+  onLayout,
+}: Pick<ViewProps, 'onLayout'>): ReactElement {
   const favouriteIds = useAtomValue(favouriteIdsAtom);
   const hasFavourites = favouriteIds.length > 0;
   const cities = (hasFavourites ? favouriteIds : SUGGESTED_CITY_IDS).flatMap(
@@ -34,7 +36,8 @@ export function CityStrip(): ReactElement {
         <CityCard city={item} isFavourite={hasFavourites} />
       )}
       showsHorizontalScrollIndicator={false}
-      className="grow-0"
+      onLayout={onLayout}
+      className="shrink-0 grow-0"
       contentContainerClassName="gap-2 px-gutter pb-2.5 pt-1"
     />
   );

@@ -12,3 +12,9 @@ it.each([
 ])('puts the callout %s', (_, pinCenter, expected) => {
   expect(getCalloutPosition(pinCenter, SIZE, VIEWPORT)).toEqual(expected);
 });
+
+it('puts a callout that fits neither above nor below its pin under the banner', () => {
+  const size = {...SIZE, height: 160};
+
+  expect(getCalloutPosition({x: 160, y: 190}, size, VIEWPORT).y).toBe(40);
+});

@@ -5,7 +5,23 @@ export const CALLOUT_SCREEN_MARGIN = 8;
 /** From the pin's centre to the callout's nearest edge. */
 const PIN_DISTANCE = 24;
 
-/** The callout's top left corner: above the pin unless only below has room, and on screen while the pin is. */
+/** Above the pin, else below it, else over it: wherever no control covers the callout. */
+function getCalloutTop(
+  pinY: number,
+  height: number,
+  viewport: Viewport,
+): number {
+  'worklet';
+  const {top, bottom} = viewport.padding;
+  const topAbovePin = pinY - PIN_DISTANCE - height;
+  const topBelowPin = pinY + PIN_DISTANCE;
+  if (topAbovePin >= top) {
+    return topAbovePin;
+  }
+  return topBelowPin + height <= viewport.height - bottom ? topBelowPin : top;
+}
+
+/** The callout's top left corner. The callout stays on screen while its pin does. */
 export function getCalloutPosition(
   pinCenter: Point,
   size: {width: number; height: number},
@@ -17,13 +33,8 @@ export function getCalloutPosition(
     CALLOUT_SCREEN_MARGIN,
     viewport.width - size.width - CALLOUT_SCREEN_MARGIN,
   );
-  const yAbove = pinCenter.y - PIN_DISTANCE - size.height;
-  const yBelow = pinCenter.y + PIN_DISTANCE;
-  const overflowAbove = viewport.padding.top - yAbove;
-  const overflowBelow =
-    yBelow + size.height - (viewport.height - viewport.padding.bottom);
   return {
     x: clamp(onScreenX, pinCenter.x - size.width, pinCenter.x),
-    y: overflowAbove > Math.max(overflowBelow, 0) ? yBelow : yAbove,
+    y: getCalloutTop(pinCenter.y, size.height, viewport),
   };
 }

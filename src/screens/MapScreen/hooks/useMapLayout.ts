@@ -1,9 +1,5 @@
 import {useMemo, useState} from 'react';
-import {
-  type LayoutChangeEvent,
-  type LayoutRectangle,
-  useWindowDimensions,
-} from 'react-native';
+import {type LayoutChangeEvent, type LayoutRectangle} from 'react-native';
 
 import type {Viewport} from '../geometry/camera';
 
@@ -15,15 +11,28 @@ interface MapLayout {
   onMapLayout: (event: LayoutChangeEvent) => void;
   /** For the view between the banner and the controls. */
   onFreeAreaLayout: (event: LayoutChangeEvent) => void;
+  onStripLayout: (event: LayoutChangeEvent) => void;
 }
 
-const STRIP_HEIGHT = 76;
+/** At the default font size. Starting from it spares the camera a move when the strip is measured. */
+const DEFAULT_STRIP_HEIGHT = 76;
 const MIN_WORLD_VIEW_HEIGHT = 160;
 
+/** Ignores the zero width that a hidden screen can report, for which no camera exists. */
+function createLayoutHandler(
+  onChange: (layout: LayoutRectangle) => void,
+): (event: LayoutChangeEvent) => void {
+  return ({nativeEvent: {layout}}) => {
+    if (layout.width > 0) {
+      onChange(layout);
+    }
+  };
+}
+
 export function useMapLayout(): MapLayout {
-  const {fontScale} = useWindowDimensions();
   const [map, setMap] = useState<LayoutRectangle>();
   const [freeArea, setFreeArea] = useState<LayoutRectangle>();
+  const [stripHeight, setStripHeight] = useState(DEFAULT_STRIP_HEIGHT);
 
   const viewport = useMemo(
     () =>
@@ -39,17 +48,14 @@ export function useMapLayout(): MapLayout {
         : null,
     [map, freeArea],
   );
-  const stripHeight = STRIP_HEIGHT * Math.max(fontScale, 1);
   const hasRoomForStrip =
     freeArea && freeArea.height - stripHeight >= MIN_WORLD_VIEW_HEIGHT;
 
-  // A hidden screen can report a width of zero, for which no camera exists.
   return {
     viewport,
     stripHeight: hasRoomForStrip ? stripHeight : 0,
-    onMapLayout: ({nativeEvent: {layout}}) =>
-      layout.width > 0 && setMap(layout),
-    onFreeAreaLayout: ({nativeEvent: {layout}}) =>
-      layout.width > 0 && setFreeArea(layout),
+    onMapLayout: createLayoutHandler(setMap),
+    onFreeAreaLayout: createLayoutHandler(setFreeArea),
+    onStripLayout: createLayoutHandler(({height}) => setStripHeight(height)),
   };
 }
