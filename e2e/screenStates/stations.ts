@@ -53,6 +53,6 @@ export const STATION_STATES: ScreenState[] = [
     name: 'stations-refresh-failed',
     url: STATIONS_URL,
     prepare: page => reopenWithStaleList(page, '504'),
-    expectedText: "Couldn't update this list.",
+    expectedText: "Couldn't update.",
   },
 ];

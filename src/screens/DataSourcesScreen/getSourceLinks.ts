@@ -9,8 +9,10 @@ const CREATIVE_COMMONS_URL = 'https://creativecommons.org/licenses';
 const OPEN_GOVERNMENT_URL =
   'https://www.nationalarchives.gov.uk/doc/open-government-licence/version';
 
-/** The licences that require their text or a link to it. A Creative Commons name without a version has no address. */
+/** The licences that require their text or a link to it. A name without a version leads to the list of licences. */
 const LICENCE_URLS: Record<string, string> = {
+  'CC BY': `${CREATIVE_COMMONS_URL}/`,
+  'CC BY-SA': `${CREATIVE_COMMONS_URL}/`,
   'CC BY 4.0': `${CREATIVE_COMMONS_URL}/by/4.0/`,
   'CC BY 3.0': `${CREATIVE_COMMONS_URL}/by/3.0/`,
   'CC BY 3.0 IGO': `${CREATIVE_COMMONS_URL}/by/3.0/igo/`,
@@ -37,7 +39,9 @@ const REQUIRED_SITE_PATTERN = /\(((?:[\w-]+\.)+[a-z]+(?:\/[^\s)]*)?)\)/g;
 function createSiteLink(address: string): SourceLink {
   const path = address.replace('https://', '');
   const label = path.startsWith('github.com/') ? path : path.split('/')[0];
-  return {label: label ?? path, url: encodeURI(`https://${path}`)};
+  // Only characters outside ASCII are encoded, because some references already hold escapes.
+  const url = `https://${path}`.replace(/[^ -~]+/g, encodeURIComponent);
+  return {label: label ?? path, url};
 }
 
 function getLicenceLinks(licence: string): SourceLink[] {

@@ -38,7 +38,7 @@ export function SourceSheet({
         </Text>
         {getSourceLinks(source).map(({label, url}) => (
           <Pressable
-            key={url}
+            key={`${label} ${url}`}
             role="link"
             onPress={() => openLink(url)}
             className="min-h-button flex-row items-center gap-3 border-t border-divider py-2 active:opacity-50">
@@ -46,7 +46,7 @@ export function SourceSheet({
               size="label"
               weight="semibold"
               color="accent"
-              className="flex-1">
+              className="min-w-0 flex-1">
               {label}
             </Text>
             <Icon glyph={ExternalLink} color="accent" size={18} />

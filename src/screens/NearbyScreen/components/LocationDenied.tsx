@@ -20,7 +20,7 @@ export function LocationDenied({
     <StatusMessage
       glyph={NavigationOff}
       title="Location access is off"
-      help="Allow location for this app in your phone's settings, and check that Location Services are on.">
+      help="In your phone's settings, turn on Location Services and allow this app.">
       <Button
         label="Open settings"
         onPress={() => links.openSystemSettings()}

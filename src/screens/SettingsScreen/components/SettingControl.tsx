@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {SectionLabel} from '@/components/SectionLabel';
 import {SegmentedControl} from '@/components/SegmentedControl';
-import {Text} from '@/components/Text';
 import {useSetting} from '@/hooks/useSetting';
 import type {Settings} from '@/models/settings';
 
@@ -24,14 +24,7 @@ export function SettingControl<Name extends ChoiceSettingName>({
   const [value, setValue] = useSetting(name);
   return (
     <View className={className}>
-      <Text
-        role="heading"
-        size="caption"
-        weight="semibold"
-        color="textSecondary"
-        className="pb-2 pt-4">
-        {label}
-      </Text>
+      <SectionLabel label={label} className="-mx-gutter mb-1" />
       <SegmentedControl
         label={label}
         options={options}

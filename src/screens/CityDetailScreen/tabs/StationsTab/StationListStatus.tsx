@@ -1,11 +1,8 @@
 import dayjs from 'dayjs';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 
-import {Note} from '@/components/Note';
 import {Text} from '@/components/Text';
-import {TextButton} from '@/components/TextButton';
 import {OPENSTREETMAP_COPYRIGHT_URL} from '@/constants/credits';
 import {useLinkActions} from '@/hooks/useLinkActions';
 
@@ -24,39 +21,45 @@ export function StationListStatus({
   onRetry,
 }: StationListStatusProps): ReactElement {
   const {openWebPage} = useLinkActions();
+  const savedDate = (
+    <Text size="caption" color="textSecondary">
+      {`Saved ${dayjs(fetchedAt).format('D MMM YYYY')}`}
+    </Text>
+  );
+  // The refresh state is a second line within the row's minimum height, so the list does not move.
   return (
-    <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text
-          aria-live="polite"
-          size="caption"
-          color="textSecondary"
-          className="py-3">
-          {isRefreshing
-            ? 'Updating…'
-            : `Saved ${dayjs(fetchedAt).format('D MMM YYYY')}`}
-        </Text>
-        <Pressable
-          role="link"
-          onPress={() => openWebPage(OPENSTREETMAP_COPYRIGHT_URL)}
-          className="min-h-touch shrink justify-center active:opacity-50">
-          <Text size="caption" color="accent">
-            © OpenStreetMap contributors
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-1">
+      <View aria-live="polite" className="min-h-touch shrink justify-center">
+        {hasRefreshFailed ? (
+          <Pressable
+            role="button"
+            onPress={onRetry}
+            className="min-h-touch justify-center active:opacity-50">
+            {savedDate}
+            <Text size="caption" color="danger">
+              {"Couldn't update. "}
+              <Text size="caption" weight="semibold" color="accent">
+                Retry
+              </Text>
+            </Text>
+          </Pressable>
+        ) : (
+          savedDate
+        )}
+        {isRefreshing && (
+          <Text size="caption" color="textSecondary">
+            Updating…
           </Text>
-        </Pressable>
+        )}
       </View>
-      {hasRefreshFailed && (
-        <View
-          role="alert"
-          className="mb-3 flex-row items-center gap-2 rounded-card bg-surface px-3">
-          <Note
-            glyph={CloudOff}
-            text="Couldn't update this list."
-            className="flex-1 py-2"
-          />
-          <TextButton label="Retry" onPress={onRetry} className="items-end" />
-        </View>
-      )}
-    </>
+      <Pressable
+        role="link"
+        onPress={() => openWebPage(OPENSTREETMAP_COPYRIGHT_URL)}
+        className="min-h-touch shrink justify-center active:opacity-50">
+        <Text size="caption" color="accent">
+          © OpenStreetMap contributors
+        </Text>
+      </Pressable>
+    </View>
   );
 }

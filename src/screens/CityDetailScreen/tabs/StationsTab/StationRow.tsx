@@ -1,6 +1,7 @@
 import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import {type ReactElement, memo} from 'react';
+import {View} from 'react-native';
 
 import {IconBadge} from '@/components/IconBadge';
 import {ListRow} from '@/components/ListRow';
@@ -28,9 +29,14 @@ export const StationRow = memo(function StationRowContent({
       title={name}
       subtitle={localName ? `${typeLabel} · ${localName}` : typeLabel}
       detail={
-        <Text size="secondary" weight="semibold" color="accent">
-          {formatDistance(distanceKm, unit, 1)}
-        </Text>
+        <View>
+          <Text weight="semibold" color="accent" className="text-right">
+            {formatDistance(distanceKm, unit, 1)}
+          </Text>
+          <Text size="caption" color="textSecondary" className="text-right">
+            from centre
+          </Text>
+        </View>
       }
       onPress={() => openInMaps({lat, lon, label: name})}
     />
