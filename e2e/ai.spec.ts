@@ -84,7 +84,7 @@ test('a reply loads no image, whether written in Markdown or in HTML', async ({
 });
 
 test.describe('on a small screen', () => {
-  test.use({viewport: SMALL_VIEWPORT, reducedMotion: 'reduce'});
+  test.use({viewport: SMALL_VIEWPORT});
 
   test('a long reply shows from its start', async ({page}) => {
     await openChat(page, '/ai');
@@ -94,6 +94,20 @@ test.describe('on a small screen', () => {
     await sendQuestion(page, 'And then?');
 
     await expect(page.getByText('Start of the reply')).toBeInViewport();
+  });
+
+  test('a long conversation resumes at its latest reply', async ({page}) => {
+    await openChat(page, '/ai');
+    for (let index = 0; index < 8; index++) {
+      await sendQuestion(page, `Question ${index}`);
+    }
+    await stubReply(page, `Latest reply${'\n\nSample line'.repeat(40)}`);
+    await sendQuestion(page, 'And then?');
+    await expect(page.getByText('Latest reply')).toBeVisible();
+
+    await page.reload();
+
+    await expect(page.getByText('Latest reply')).toBeInViewport();
   });
 
   test('Retry is in view below a long question, also after a relaunch', async ({

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {AI_FAILURES, AI_FAILURE_MESSAGES} from '@/models/aiFailure';
 import * as questionModule from '@/screens/AiChatScreen/components/QuestionMessage';
@@ -141,6 +142,16 @@ describe('a failed question', () => {
     ).toBeNull();
   });
 
+  it('is announced to a screen reader', async () => {
+    await askInNewApp('Where?', 'hang');
+
+    await act(async () => client.resolvePendingCalls('timeout'));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'No answer after 30 seconds',
+    );
+  });
+
   it('leads to Settings when its key was refused', async () => {
     await askInNewApp('Where?', 'invalidApiKey');
 
@@ -189,6 +200,12 @@ describe('a reply', () => {
     expect(services.links.openWebPage).toHaveBeenCalledWith(
       'https://example.com/times',
     );
+  });
+
+  it('carries a warning that it can be wrong', async () => {
+    await showReply('Go to Ueno');
+
+    expect(screen.getByText(/AI answers can be wrong/)).toBeOnTheScreen();
   });
 
   it('says when it was cut short', async () => {

@@ -218,6 +218,13 @@ describe('with a saved key', () => {
     await pressButton('Remove key');
   }
 
+  it('replaces it with an accepted key', async () => {
+    await submitKey(`${KEY}-new`);
+
+    expect(getStoredSecrets()).toEqual({'aiKey.primary': `${KEY}-new`});
+    expect(screen.getByText('Key replaced')).toBeOnTheScreen();
+  });
+
   it('keeps it when its replacement is refused', async () => {
     services.aiClients.primary.setOutcome('invalidApiKey');
 

@@ -95,9 +95,9 @@ export const AI_STATES: ScreenState[] = [
     url: '/ai',
     async prepare(page) {
       await askFirstQuestion(page);
-      await pressButton(page, 'Settings');
+      await page.getByLabel('Settings', {exact: true}).click();
       await page.getByRole('radio', {name: 'Gemini'}).click();
-      await pressButton(page, 'AI');
+      await page.getByLabel('AI', {exact: true}).click();
     },
     expectedText: 'Add your free key',
   },

@@ -2,6 +2,7 @@ import {useAtomValue, useSetAtom} from 'jotai';
 import History from 'lucide-react-native/icons/history';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type {ReactElement} from 'react';
+import {View, type ViewStyle} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
 import {
@@ -22,7 +23,12 @@ import {MessageList} from './components/MessageList';
 import {SuggestedQuestions} from './components/SuggestedQuestions';
 import {useCityParameter} from './hooks/useCityParameter';
 
-const FILL_STYLE = {flex: 1};
+// When large text and the keyboard leave too little room, the header is clipped and the input is not.
+const CONTAINER_STYLE: ViewStyle = {
+  flex: 1,
+  justifyContent: 'flex-end',
+  overflow: 'hidden',
+};
 
 export function AiChatScreen(props: TabScreenProps<'AiChat'>): ReactElement {
   useCityParameter(props);
@@ -33,32 +39,39 @@ export function AiChatScreen(props: TabScreenProps<'AiChat'>): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="AI guide">
-        <IconButton
-          glyph={History}
-          label="Conversation history"
-          onPress={() => props.navigation.navigate('Conversations')}
+      <KeyboardAvoidingView behavior="padding" style={CONTAINER_STYLE}>
+        <ScreenHeader title="AI guide">
+          {/* The margin keeps the title on one line at twice the font size. */}
+          <View className="-ml-2 flex-row">
+            <IconButton
+              glyph={History}
+              label="Conversation history"
+              onPress={() => props.navigation.navigate('Conversations')}
+            />
+            <IconButton
+              glyph={SquarePen}
+              label="New conversation"
+              disabled={!conversation}
+              onPress={() => openConversation(null)}
+            />
+          </View>
+        </ScreenHeader>
+        <OfflineBanner
+          message="You're offline. Connect to ask a question."
+          className="mb-2"
         />
-        <IconButton
-          glyph={SquarePen}
-          label="New conversation"
-          disabled={!conversation}
-          onPress={() => openConversation(null)}
-        />
-      </ScreenHeader>
-      <OfflineBanner
-        message="You're offline. Connect to ask a question."
-        className="mb-2"
-      />
-      <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-        {conversation && (
-          <MessageList key={conversation.id} messages={conversation.messages} />
-        )}
-        {hasApiKey && !conversation && <SuggestedQuestions />}
+        <View className="flex-1">
+          {conversation && (
+            <MessageList
+              key={conversation.id}
+              messages={conversation.messages}
+            />
+          )}
+          {!conversation && hasApiKey && <SuggestedQuestions />}
+          {!conversation && hasApiKey === false && <ApiKeyPrompt />}
+        </View>
         {hasApiKey && <Composer />}
-        {hasApiKey === false && (
-          <ApiKeyPrompt isCompact={conversation !== null} />
-        )}
+        {conversation && hasApiKey === false && <ApiKeyPrompt isCompact />}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 
 import {openConversationAtom} from '@/atoms/activeConversation';
 import {
@@ -12,8 +13,10 @@ import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {StatusMessage} from '@/components/StatusMessage';
+import {Text} from '@/components/Text';
 import {TextButton} from '@/components/TextButton';
 import type {StackScreenProps} from '@/models/routes';
+import {formatCount} from '@/utils/format';
 
 import {ConversationList} from './components/ConversationList';
 
@@ -36,18 +39,21 @@ export function ConversationsScreen({
 
   return (
     <Screen>
-      <ScreenHeader title="History" hasBackButton>
-        {summaries.length > 0 && (
-          <TextButton
-            label="Clear all"
-            color="danger"
-            onPress={() => setIsConfirming(true)}
-            className="px-2.5"
-          />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="History" hasBackButton />
       {summaries.length > 0 ? (
-        <ConversationList summaries={summaries} onOpen={showConversation} />
+        <>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-gutter">
+            <Text size="label" color="textSecondary">
+              {formatCount(summaries.length, 'conversation', 'conversations')}
+            </Text>
+            <TextButton
+              label="Clear all"
+              color="danger"
+              onPress={() => setIsConfirming(true)}
+            />
+          </View>
+          <ConversationList summaries={summaries} onOpen={showConversation} />
+        </>
       ) : (
         <StatusMessage
           glyph={MessagesSquare}

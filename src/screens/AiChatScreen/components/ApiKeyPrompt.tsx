@@ -14,7 +14,7 @@ const TITLE = 'Add your free key in Settings to use the AI guide';
 
 interface ApiKeyPromptProps {
   /** Takes the place of the input alone, so that a conversation stays readable above it. */
-  isCompact: boolean;
+  isCompact?: boolean;
 }
 
 export function ApiKeyPrompt({isCompact}: ApiKeyPromptProps): ReactElement {

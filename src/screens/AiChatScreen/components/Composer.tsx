@@ -6,7 +6,6 @@ import {View} from 'react-native';
 import {attachedCityAtom} from '@/atoms/activeConversation';
 import {canSendDraftAtom, draftAtom, sendDraftAtom} from '@/atoms/questions';
 import {IconButton} from '@/components/IconButton';
-import {Text} from '@/components/Text';
 import {TextField} from '@/components/TextField';
 
 import {CharacterCounter} from './CharacterCounter';
@@ -20,7 +19,7 @@ export function Composer(): ReactElement {
   const sendDraft = useSetAtom(sendDraftAtom);
   const city = useAtomValue(attachedCityAtom);
   return (
-    <View className="gap-1 px-gutter pb-1.5 pt-1">
+    <View className="gap-1 px-gutter pb-2.5 pt-1">
       {city && (
         <View className="flex-row">
           <CityChip city={city} />
@@ -48,9 +47,6 @@ export function Composer(): ReactElement {
           className="bg-accentFill"
         />
       </View>
-      <Text size="caption" color="textSecondary" className="text-center">
-        AI answers can be wrong, so check them.
-      </Text>
     </View>
   );
 }

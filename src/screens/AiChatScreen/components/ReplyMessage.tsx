@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {IconButton} from '@/components/IconButton';
 import {Note} from '@/components/Note';
+import {Text} from '@/components/Text';
 import {useLinkActions} from '@/hooks/useLinkActions';
 import type {Message} from '@/models/conversation';
 
@@ -29,13 +30,18 @@ export const ReplyMessage = memo(function ReplyMessageView({
           <Note text="This answer was cut short. Ask the guide to continue." />
         )}
       </View>
-      <IconButton
-        glyph={Copy}
-        label="Copy answer"
-        color="textSecondary"
-        size={18}
-        onPress={() => copyText(message.text)}
-      />
+      <View className="flex-row items-center">
+        <Text size="caption" color="textSecondary" className="flex-1 py-1 pl-4">
+          AI answers can be wrong, so check them.
+        </Text>
+        <IconButton
+          glyph={Copy}
+          label="Copy answer"
+          color="textSecondary"
+          size={18}
+          onPress={() => copyText(message.text)}
+        />
+      </View>
     </View>
   );
 });

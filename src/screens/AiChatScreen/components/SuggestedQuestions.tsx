@@ -32,7 +32,8 @@ export function SuggestedQuestions(): ReactElement {
   return (
     <StatusMessage
       glyph={Sparkles}
-      title={city ? `Curious about ${city.name}?` : 'Where are you going?'}>
+      title={city ? `Curious about ${city.name}?` : 'Where are you going?'}
+      help="AI answers can be wrong, so check anything you rely on.">
       {questions.map(question => (
         <Pressable
           key={question}

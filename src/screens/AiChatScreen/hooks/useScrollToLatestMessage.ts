@@ -7,13 +7,14 @@ import type {Message} from '@/models/conversation';
 const SCROLL_POSITIONS = {
   // The end of a question holds its typing indicator or its Retry.
   user: {viewPosition: 1},
-  // A reply is read from its start, below the last line of its question.
-  assistant: {viewPosition: 0, viewOffset: -56},
+  // A reply is read from its start, below the last two lines of its question.
+  assistant: {viewPosition: 0, viewOffset: -72},
 };
 
 interface ScrollProps {
   ref: RefObject<FlashListRef<Message> | null>;
-  initialScrollIndex: number;
+  initialScrollIndex: number | undefined;
+  initialScrollIndexParams: {viewOffset: number};
   onLoad: () => void;
 }
 
@@ -23,7 +24,10 @@ export function useScrollToLatestMessage(messages: Message[]): ScrollProps {
   const animated = !useReducedMotion();
   const index = messages.length - 1;
   const {id, role, status} = messages[index] ?? {};
-  const [initialScrollIndex] = useState(index);
+  // FlashList's initial scroll can only show the start of an item, and overrides other scrolls while it lasts.
+  const [initialScrollIndex] = useState(
+    role === 'assistant' ? index : undefined,
+  );
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -32,5 +36,10 @@ export function useScrollToLatestMessage(messages: Message[]): ScrollProps {
     }
   }, [isLoaded, index, id, role, status, animated]);
 
-  return {ref, initialScrollIndex, onLoad: () => setIsLoaded(true)};
+  return {
+    ref,
+    initialScrollIndex,
+    initialScrollIndexParams: SCROLL_POSITIONS.assistant,
+    onLoad: () => setIsLoaded(true),
+  };
 }

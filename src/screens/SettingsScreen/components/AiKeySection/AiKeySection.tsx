@@ -40,14 +40,14 @@ export function AiKeySection(): ReactElement {
           selectedValue={provider}
           onSelect={setProvider}
         />
-        {hasApiKey && <SavedKeyCard provider={provider} />}
         <Note
-          text={`Saving a key means you're 18 or over and agree to send ${company} your questions, each with up to ${MAX_HISTORY_MESSAGE_COUNT} earlier messages and any city you attach. ${dataUse} The key is stored only on this phone.`}
+          text={`Saving a key means you're 18 or over and agree to send ${company} your questions, each with up to ${MAX_HISTORY_MESSAGE_COUNT} earlier messages and any city you attach. ${dataUse} Only this phone stores the key.`}
         />
+        {hasApiKey && <SavedKeyCard provider={provider} />}
         <View className="flex-row flex-wrap gap-3">
           <ApiKeyField
             label={`${name} key`}
-            placeholder={hasApiKey ? 'Replace your key' : 'Paste your key'}
+            placeholder={hasApiKey ? 'Paste a new key' : 'Paste your key'}
             value={form.keyText}
             readOnly={form.isSaving}
             onChangeText={form.changeKeyText}

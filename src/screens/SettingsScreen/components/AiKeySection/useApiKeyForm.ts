@@ -3,7 +3,7 @@ import {useRef, useState} from 'react';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import * as v from 'valibot';
 
-import {saveApiKeyAtom} from '@/atoms/apiKeys';
+import {hasApiKeyAtoms, saveApiKeyAtom} from '@/atoms/apiKeys';
 import {isOnlineAtom} from '@/atoms/connectivity';
 import {apiKeySchema} from '@/models/apiKey';
 import type {AiProvider} from '@/models/settings';
@@ -25,6 +25,7 @@ interface ProviderError {
 /** The text survives a change of `provider`, for a key pasted under the wrong one. An error shows only under its own. */
 export function useApiKeyForm(provider: AiProvider): ApiKeyForm {
   const isOnline = useAtomValue(isOnlineAtom);
+  const hasApiKey = useAtomValue(hasApiKeyAtoms[provider]);
   const saveApiKey = useSetAtom(saveApiKeyAtom);
   const [keyText, setKeyText] = useState('');
   const [error, setError] = useState<ProviderError | null>(null);
@@ -66,9 +67,14 @@ export function useApiKeyForm(provider: AiProvider): ApiKeyForm {
 
     if (failureMessage) {
       showError(failureMessage);
+      return;
+    }
+    setKeyText('');
+    if (hasApiKey) {
+      showToast('Key replaced');
     } else {
-      setKeyText('');
-      showToast('Key saved');
+      // The card that appears confirms a first key; a toast would cover the chat's input on return.
+      AccessibilityInfo.announceForAccessibility('Key saved');
     }
   }
 
