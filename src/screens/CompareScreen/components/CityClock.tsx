@@ -17,7 +17,7 @@ export function CityClock({timeZone}: CityClockProps): ReactElement {
       <Text size="display" weight="bold" color="white" hasLimitedScale>
         {wallClock.format('HH:mm')}
       </Text>
-      <Text size="label" color="headerTextSecondary">
+      <Text size="label" color="headerTextSecondary" hasLimitedScale>
         {wallClock.format('ddd D MMM')}
       </Text>
     </View>

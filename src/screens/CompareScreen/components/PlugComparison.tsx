@@ -25,7 +25,7 @@ export function PlugComparison(cities: CityPair): ReactElement {
       <CityValues
         {...cities}
         getValue={({plugTypes, voltage}) => ({
-          value: plugTypes.join(', '),
+          value: `Type ${plugTypes.join(', ')}`,
           details: [formatVoltage(voltage)],
         })}
       />
