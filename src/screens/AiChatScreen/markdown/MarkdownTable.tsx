@@ -5,10 +5,10 @@ import {ScrollView, View, useWindowDimensions} from 'react-native';
 import {MarkdownText} from './MarkdownText';
 import type {Span} from './parseSpans';
 
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 9;
 const CELL_PADDING = 20;
 const MIN_COLUMN_WIDTH = 56;
-const MAX_COLUMN_WIDTH = 200;
+const MAX_COLUMN_WIDTH = 180;
 
 interface MarkdownTableProps {
   /** The first row is the header. */
