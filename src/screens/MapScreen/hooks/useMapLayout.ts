@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {type LayoutChangeEvent, type LayoutRectangle} from 'react-native';
+import type {LayoutChangeEvent, LayoutRectangle} from 'react-native';
 
 import type {Viewport} from '../geometry/camera';
 
