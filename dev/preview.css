@@ -37,6 +37,11 @@ body,
   outline: none;
 }
 
+/* A multiline input grows with its text on phones. */
+#app textarea {
+  field-sizing: content;
+}
+
 #controls {
   display: none;
 }

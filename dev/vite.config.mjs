@@ -68,6 +68,8 @@ export default defineConfig(({mode}) => ({
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
+    // Like a phone, the preview loads the app as one bundle.
+    chunkSizeWarningLimit: 4000,
     rolldownOptions: {moduleTypes},
   },
   plugins: [

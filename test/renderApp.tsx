@@ -31,7 +31,10 @@ export function relaunchApp(path, services) {
 /** Waits for the control with `role` and `name`, then presses it. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
+  // The braces keep `act` from awaiting a handler whose request hangs.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressButton(name) {

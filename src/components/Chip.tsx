@@ -20,7 +20,7 @@ export function Chip({label, isSelected, ...props}: ChipProps): ReactElement {
       {...props}>
       <View
         className={clsx(
-          'rounded-full border px-4 py-[7px]',
+          'rounded-full border px-3.5 py-[7px]',
           isSelected
             ? 'border-accentFill bg-accentFill'
             : 'border-divider bg-background',

@@ -28,6 +28,7 @@ export function ScreenHeader({
         role="heading"
         size={hasBackButton ? 'heading' : 'title'}
         weight="bold"
+        hasLimitedScale
         className="flex-1">
         {title}
       </Text>

@@ -1,10 +1,9 @@
 import {readFileSync} from 'node:fs';
+import {parse as parsePlist} from 'plist';
 
 import {APP_NAME, APP_VERSION, LINK_PREFIX} from '@/constants/app';
 import {DARK_COLORS, LIGHT_COLORS} from '@/constants/colors';
 import {FONT_FAMILIES} from '@/constants/typography';
-
-import {parsePlist} from './parsePlist';
 
 const FONT_DIRECTORY = 'node_modules/pretendard-std/dist/public/static';
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {MAX_QUESTION_LENGTH, countCharacters} from '@/models/conversation';
 import {formatCount, formatNumber} from '@/utils/format';
 
@@ -15,6 +16,9 @@ export function CharacterCounter({
   text,
 }: CharacterCounterProps): ReactElement | null {
   const characterCount = countCharacters(text);
+  useAnnouncement(
+    characterCount > MAX_QUESTION_LENGTH ? 'The question is too long' : null,
+  );
   if (characterCount < MIN_VISIBLE_COUNT) {
     return null;
   }
@@ -24,7 +28,7 @@ export function CharacterCounter({
     <Text
       size="caption"
       color={excessCount > 0 ? 'danger' : 'textSecondary'}
-      aria-live="polite"
+
       className="text-right">
       {excessCount > 0
         ? `${formatCount(excessCount, 'character', 'characters')} over the ${limit} limit`

@@ -1,4 +1,4 @@
-import {MarkedLexer, type Token, type Tokens} from 'react-native-marked';
+import {type Token, type Tokens, lexer} from 'marked';
 
 import {type Span, parseSpans} from './parseSpans';
 
@@ -80,7 +80,7 @@ function parseBlocks(tokens: Token[] = [], depth = 0): Block[] {
 /** Uses the library's lexer alone, because its renderer loads remote images and opens links of any scheme. */
 export function parseMarkdown(text: string): Block[] {
   try {
-    return parseBlocks(MarkedLexer(text));
+    return parseBlocks(lexer(text));
   } catch {
     // The lexer is recursive, so thousands of nested markers overflow the stack.
     return [createPlainParagraph(text)];

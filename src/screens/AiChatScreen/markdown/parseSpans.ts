@@ -1,4 +1,4 @@
-import type {Token} from 'react-native-marked';
+import type {Token} from 'marked';
 
 interface SpanFormat {
   isBold?: boolean;
