@@ -33,6 +33,11 @@ it.each([
     'https://example.org/Pr%C3%A9sentation',
     ['https://example.org/Pr%C3%A9sentation'],
   ],
+  [
+    'example.org/contact; address from a listing',
+    ['https://example.org/contact'],
+  ],
+  ['http://example.org/{a,b}.html', ['http://example.org/']],
   ['deb:tzdata: zone.tab', []],
 ])('links the reference %s to %j', (sourceReference, expected) => {
   expect(getUrls({sourceReference})).toEqual(expected);
@@ -49,6 +54,15 @@ it('links the site that a licence names', () => {
   expect(getUrls({licence: 'Own licence (example.org/data/)'})).toEqual([
     'https://example.org/data/',
   ]);
+});
+
+it('prefers the page that a licence requires to a reference on the same site', () => {
+  const urls = getUrls({
+    sourceReference: 'example.org/rows.txt',
+    licence: 'Own licence (example.org/data/)',
+  });
+
+  expect(urls).toEqual(['https://example.org/data/']);
 });
 
 it('has a link for every bundled source under an attribution licence', () => {

@@ -30,18 +30,32 @@ const LICENCE_URLS: Record<string, string> = {
   ),
 };
 
-/** A page's address up to any placeholder, or a repository without the file path after it. */
-const REFERENCE_PATTERN =
-  /https:\/\/[^\s<]*[^\s<,;]|github\.com\/[\w-]+\/[\w.-]+/g;
+/** Matches a repository without its file path, or an address up to any `<placeholder>` or `{list}`. */
+const ADDRESS_PATTERN =
+  /^(?:github\.com\/[\w-]+\/[\w.-]+|(?:https?:\/\/)?(?:[\w-]+\.)+[a-z]{2,}\/[^<{]*)/;
 /** Some licences name the site that must be linked, as in "CC BY 3.0 (example.org/data/)". */
 const REQUIRED_SITE_PATTERN = /\(((?:[\w-]+\.)+[a-z]+(?:\/[^\s)]*)?)\)/g;
 
+function findReferenceAddresses(reference: string): string[] {
+  return reference
+    .split(/[,;]?\s+/)
+    .flatMap(word => ADDRESS_PATTERN.exec(word)?.[0] ?? []);
+}
+
+function findRequiredAddresses(licence: string): string[] {
+  return (licence.match(REQUIRED_SITE_PATTERN) ?? []).map(text =>
+    text.slice(1, -1),
+  );
+}
+
 function createSiteLink(address: string): SourceLink {
-  const path = address.replace('https://', '');
-  const label = path.startsWith('github.com/') ? path : path.split('/')[0];
-  // Only characters outside ASCII are encoded, because some references already hold escapes.
-  const url = `https://${path}`.replace(/[^ -~]+/g, encodeURIComponent);
-  return {label: label ?? path, url};
+  const url = /^https?:/.test(address) ? address : `https://${address}`;
+  const [, , host = ''] = url.split('/');
+  return {
+    label: address.startsWith('github.com/') ? address : host,
+    // Only characters outside ASCII are encoded, because some references already hold escapes.
+    url: url.replace(/[^ -~]+/g, encodeURIComponent),
+  };
 }
 
 function getLicenceLinks(licence: string): SourceLink[] {
@@ -52,13 +66,13 @@ function getLicenceLinks(licence: string): SourceLink[] {
   });
 }
 
+/** Returns one link per label. A site that the licence names replaces a reference to the same site. */
 export function getSourceLinks(source: Source): SourceLink[] {
   const licence = source.licence ?? '';
-  const addresses = new Set([
-    ...(source.sourceReference?.match(REFERENCE_PATTERN) ?? []),
-    ...(licence.match(REQUIRED_SITE_PATTERN) ?? []).map(text =>
-      text.slice(1, -1),
-    ),
-  ]);
-  return [...[...addresses].map(createSiteLink), ...getLicenceLinks(licence)];
+  const links = [
+    ...findReferenceAddresses(source.sourceReference ?? '').map(createSiteLink),
+    ...findRequiredAddresses(licence).map(createSiteLink),
+    ...getLicenceLinks(licence),
+  ];
+  return [...new Map(links.map(link => [link.label, link])).values()];
 }

@@ -38,7 +38,7 @@ export function SourceSheet({
         </Text>
         {getSourceLinks(source).map(({label, url}) => (
           <Pressable
-            key={`${label} ${url}`}
+            key={label}
             role="link"
             onPress={() => openLink(url)}
             className="min-h-button flex-row items-center gap-3 border-t border-divider py-2 active:opacity-50">
