@@ -39,7 +39,7 @@ export const SENT_TOPICS: PrivacyTopic[] = [
   {
     glyph: Sparkles,
     title: 'AI guide',
-    text: `Nothing is sent until you save a key, which sends one test message. Your provider, ${primary.name} or ${alternate.company}'s ${alternate.name}, then receives your key and each question, with up to ${MAX_HISTORY_MESSAGE_COUNT} earlier messages and the name and country of any city you attach. ${primary.dataUse} ${alternate.dataUse}`,
+    text: `Nothing is sent until you save a key, which sends a test message. Your provider, ${primary.name} or ${alternate.company}'s ${alternate.name}, then receives your key and each question, with up to ${MAX_HISTORY_MESSAGE_COUNT} earlier messages and the name and country of any city you attach. ${primary.dataUse} ${alternate.dataUse}`,
   },
   {
     glyph: MapGlyph,

@@ -55,8 +55,8 @@ export function StationListStatus({
       <Pressable
         role="link"
         onPress={() => openWebPage(OPENSTREETMAP_COPYRIGHT_URL)}
-        className="min-h-touch shrink justify-center active:opacity-50">
-        <Text size="caption" color="accent">
+        className="min-h-touch min-w-[45%] shrink grow basis-0 justify-center active:opacity-50">
+        <Text size="caption" color="accent" className="text-right">
           © OpenStreetMap contributors
         </Text>
       </Pressable>
