@@ -3,6 +3,7 @@ import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
 
 import {DARK_COLORS, LIGHT_COLORS} from './src/constants/colors';
+import {GUTTER} from './src/constants/layout';
 import {FONT_FAMILIES, TEXT_SIZES} from './src/constants/typography';
 
 const REM_SIZE = 16;
@@ -49,7 +50,7 @@ export default {
       ...mapValues(defaultTheme.spacing, (value, step) =>
         step === 'px' ? value : `${Number(step) * 4}px`,
       ),
-      gutter: '20px',
+      gutter: `${GUTTER}px`,
       touch: '44px',
       button: '52px',
       row: '66px',

@@ -70,7 +70,8 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     // Like a phone, the preview loads the app as one bundle.
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: {moduleTypes},
+    // Libraries mark files "use client", which means nothing without server components.
+    rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
   },
   plugins: [
     workletsPlugin,

@@ -21,7 +21,7 @@ for (const [providerName, key] of [
   ['Groq', TEST_API_KEYS.primary],
   ['Gemini', TEST_API_KEYS.alternate],
 ]) {
-  test(`a new user adds a ${providerName} key, asks about a city and clears the history`, async ({
+  test(`a new user adds a ${providerName} key and asks about a city`, async ({
     page,
   }) => {
     await page.goto('/ai?cityId=tokyo');
@@ -35,20 +35,36 @@ for (const [providerName, key] of [
 
     await sendQuestion(page, QUESTION);
     await expect(page.getByText('Sample answer', {exact: true})).toBeVisible();
-
-    await page.reload();
-    await pressButton(page, 'Copy answer');
-    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-      'Sample answer',
-    );
-
-    await pressButton(page, 'Conversation history');
-    await pressButton(page, 'Clear all');
-    await pressButton(page, 'Clear all conversations');
-    await pressButton(page, 'Ask a question');
-    await expect(page.getByText('Where are you going?')).toBeVisible();
   });
 }
+
+async function openAnsweredChat(page: Page) {
+  await openChat(page, '/ai');
+  await sendQuestion(page, QUESTION);
+  await page.getByText('Sample answer', {exact: true}).waitFor();
+}
+
+test('an answer can be copied after a reload', async ({page}) => {
+  await openAnsweredChat(page);
+  await page.reload();
+
+  await pressButton(page, 'Copy answer');
+
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    'Sample answer',
+  );
+});
+
+test('clearing the history leaves an empty chat', async ({page}) => {
+  await openAnsweredChat(page);
+
+  await pressButton(page, 'Conversation history');
+  await pressButton(page, 'Clear all');
+  await pressButton(page, 'Clear all conversations');
+  await pressButton(page, 'Ask a question');
+
+  await expect(page.getByText('Where are you going?')).toBeVisible();
+});
 
 test('a question that a relaunch interrupts is answered on Retry', async ({
   page,

@@ -158,7 +158,7 @@ test('a drag pans the map and selects no pin', async ({page}) => {
   await expect(page.getByTestId('map-callout')).toHaveCount(0);
 });
 
-test('the world view springs back after a drag', async ({page}) => {
+test('the world view is restored after a drag', async ({page}) => {
   await openMap(page);
 
   await moveFingers(page, [{from: {x: 50, y: 200}, to: {x: 350, y: 600}}]);

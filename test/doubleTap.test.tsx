@@ -49,11 +49,11 @@ function isTabBarButton(control) {
 
 function listControls() {
   const controls = screen
-    .getAllByRole(/^(button|link)$/)
+    .getAllByRole(/^(button|link|radio|tab)$/)
     .filter(control => !isTabBarButton(control));
-  // In a long list, the rows after the first repeat its controls.
+  // The middle of a long list of rows or pins only repeats its controls.
   return controls.length > LONG_LIST_CONTROL_COUNT
-    ? controls.slice(0, 3)
+    ? [...controls.slice(0, 6), ...controls.slice(-6)]
     : controls;
 }
 

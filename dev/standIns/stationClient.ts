@@ -6,9 +6,9 @@ import {getStubUrl} from '../scenario';
 export function createPreviewStationClient(): StationClient {
   return {
     // The controls can change the scenario, and so the address, between requests.
-    fetchStations: centre =>
+    fetchStations: center =>
       createOverpassClient({
         url: `${getStubUrl('stations')}/api/interpreter`,
-      }).fetchStations(centre),
+      }).fetchStations(center),
   };
 }

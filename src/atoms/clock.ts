@@ -8,9 +8,9 @@ function getMinuteStartMs(): number {
 }
 
 /** The start of the current minute, in epoch milliseconds. One timer serves every clock. */
-export const currentMinuteAtom = atomWithLazy(getMinuteStartMs);
+export const minuteStartMsAtom = atomWithLazy(getMinuteStartMs);
 
-currentMinuteAtom.onMount = setMinute => {
+minuteStartMsAtom.onMount = setMinute => {
   let timer: ReturnType<typeof setTimeout>;
 
   function updateMinute(): void {

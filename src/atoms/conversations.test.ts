@@ -153,7 +153,7 @@ describe('a failed write', () => {
     expect(session.getMessages()).toHaveLength(4);
   });
 
-  it('is made good by the next write', async () => {
+  it('is persisted by the next write', async () => {
     conversationStore.set.mockImplementationOnce(throwDiskError);
 
     await session.askQuestion('When?');

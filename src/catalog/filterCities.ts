@@ -1,6 +1,7 @@
 import type {City} from '@/models/city';
 
 import {CITIES} from './cities';
+import {listCityNames} from './listCityNames';
 import {normalizeSearchText} from './search/normalizeSearchText';
 
 /** The cities with `query` in any of their names or in their country's. Those whose name starts with it come first. */
@@ -12,7 +13,7 @@ export function filterCities(query: string): City[] {
   const otherMatches = CITIES.filter(
     city =>
       !prefixMatches.includes(city) &&
-      [city.name, city.localName, city.country, ...city.aliases].some(name =>
+      listCityNames(city).some(name =>
         normalizeSearchText(name).includes(normalizedQuery),
       ),
   );

@@ -91,3 +91,8 @@ export function hasVoltageMismatch(
     MAX_COMPATIBLE_VOLTAGE_RATIO
   );
 }
+
+/** The no-break space keeps the unit on the line of its number. */
+export function formatVoltage(voltages: number[]): string {
+  return `${voltages.join(' or ')}\u00a0V`;
+}

@@ -4,17 +4,15 @@ import {type ReactElement, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import {filterCities} from '@/catalog/filterCities';
+import {MAX_QUERY_LENGTH} from '@/catalog/search/searchCatalog';
+import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {City} from '@/models/city';
 
 import {CityRow} from './CityRow';
 import {SearchField} from './SearchField';
 import {StatusMessage} from './StatusMessage';
 
-const MAX_QUERY_LENGTH = 60;
-// Otherwise FlashList scrolls to follow a visible row when the filter changes.
-const FIXED_SCROLL_POSITION = {disabled: true};
-
-export interface CityPickerProps {
+interface CityPickerProps {
   excludedCityId: string;
   onSelect: (city: City) => void;
 }

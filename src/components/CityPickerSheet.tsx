@@ -1,24 +1,28 @@
 import type {ReactElement} from 'react';
 
-import {BottomSheet} from './BottomSheet';
-import {CityPicker, type CityPickerProps} from './CityPicker';
+import type {City} from '@/models/city';
 
-interface CityPickerSheetProps extends CityPickerProps {
-  title: string;
+import {BottomSheet} from './BottomSheet';
+import {CityPicker} from './CityPicker';
+
+interface CityPickerSheetProps {
+  /** The city that the picked one is compared with. */
+  otherCity: City;
+  onSelect: (city: City) => void;
   isOpen: boolean;
   /** Called after a selection too. */
   onClose: () => void;
 }
 
 export function CityPickerSheet({
-  excludedCityId,
+  otherCity,
   onSelect,
   ...sheetProps
 }: CityPickerSheetProps): ReactElement {
   return (
-    <BottomSheet {...sheetProps}>
+    <BottomSheet title={`Compare ${otherCity.name} with`} {...sheetProps}>
       <CityPicker
-        excludedCityId={excludedCityId}
+        excludedCityId={otherCity.id}
         onSelect={city => {
           sheetProps.onClose();
           onSelect(city);

@@ -38,16 +38,18 @@ export function ListRow({
           !action && 'pr-gutter',
         )}>
         {badge}
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="min-w-[55%] shrink grow basis-0">
-            <Text weight="semibold">{title}</Text>
-            {subtitle !== undefined && (
-              <Text size="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <View className="min-w-[55%] shrink grow basis-0">
+              <Text weight="semibold">{title}</Text>
+              {subtitle !== undefined && (
+                <Text size="caption" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {detail}
           </View>
-          {detail}
         </View>
       </Pressable>
       {action}

@@ -1,7 +1,7 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 
-import {currentMinuteAtom} from '@/atoms/clock';
+import {minuteStartMsAtom} from '@/atoms/clock';
 import {formatLocalTime} from '@/utils/time';
 
 import {Text, type TextProps} from './Text';
@@ -15,6 +15,6 @@ export function LocalTime({
   timeZone,
   ...textProps
 }: LocalTimeProps): ReactElement {
-  const currentMinute = useAtomValue(currentMinuteAtom);
-  return <Text {...textProps}>{formatLocalTime(timeZone, currentMinute)}</Text>;
+  const minuteStartMs = useAtomValue(minuteStartMsAtom);
+  return <Text {...textProps}>{formatLocalTime(timeZone, minuteStartMs)}</Text>;
 }

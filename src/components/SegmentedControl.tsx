@@ -42,37 +42,39 @@ export function SegmentedControl<Value extends string>({
     minWidth: `${Math.floor(100 / values.length)}%`,
   } as const;
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={clsx('flex-row flex-wrap rounded-card', track, className)}
-      style={variant === 'floating' && FLOATING_SHADOW}>
-      {values.map(value => {
-        const isSelected = value === selectedValue;
-        return (
-          <Pressable
-            key={value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(value)}
-            style={variant === 'inset' && equalShareStyle}
-            className="min-h-touch min-w-touch grow p-1 active:opacity-60">
-            <View
-              className={clsx(
-                'grow items-center justify-center rounded-code px-1.5 py-1',
-                isSelected && thumb,
-              )}
-              style={isSelected && variant === 'inset' && FLOATING_SHADOW}>
-              <Text
-                size="label"
-                weight="semibold"
-                color={isSelected ? selectedColor : 'textSecondary'}>
-                {options[value]}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+    <View className={className}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className={clsx('flex-row flex-wrap rounded-card', track)}
+        style={variant === 'floating' && FLOATING_SHADOW}>
+        {values.map(value => {
+          const isSelected = value === selectedValue;
+          return (
+            <Pressable
+              key={value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(value)}
+              style={variant === 'inset' && equalShareStyle}
+              className="min-h-touch min-w-touch grow p-1 active:opacity-60">
+              <View
+                className={clsx(
+                  'grow items-center justify-center rounded-code px-1.5 py-1',
+                  isSelected && thumb,
+                )}
+                style={isSelected && variant === 'inset' && FLOATING_SHADOW}>
+                <Text
+                  size="label"
+                  weight="semibold"
+                  color={isSelected ? selectedColor : 'textSecondary'}>
+                  {options[value]}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
     </View>
   );
 }

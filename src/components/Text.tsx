@@ -52,6 +52,7 @@ export function Text({
   color = 'text',
   hasLimitedScale,
   className,
+  style,
   ...props
 }: TextProps): ReactElement {
   return (
@@ -62,10 +63,9 @@ export function Text({
         COLOR_CLASSES[color],
         className,
       )}
-      {...(hasLimitedScale && {
-        maxFontSizeMultiplier: LIMITED_FONT_SCALE,
-        style: TEXT_SIZES[size],
-      })}
+      // A size in dp also exempts the text from the preview's font scale, which works through rem.
+      style={hasLimitedScale ? [TEXT_SIZES[size], style] : style}
+      maxFontSizeMultiplier={hasLimitedScale ? LIMITED_FONT_SCALE : undefined}
       {...props}
     />
   );

@@ -20,6 +20,7 @@ export const INFO_ROW_IDS = {
   currency: 'currency',
   exchanges: 'exchanges',
   iso: 'iso',
+  otherCurrencies: 'other-currencies',
 };
 
 /** One thing that a search can find. */

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import {DISTANCE_UNITS} from '@/utils/distance';
 
-export const MAP_STYLES = ['dark', 'standard', 'satellite'] as const;
-export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
+const MAP_STYLES = ['dark', 'standard', 'satellite'] as const;
+const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 export const AI_PROVIDERS = ['primary', 'alternate'] as const;
 
 export type MapStyle = (typeof MAP_STYLES)[number];

@@ -15,7 +15,7 @@ import type {TileCamera, TileMapProps} from '@/services/TileMap';
 import {GoogleCityMarker} from './GoogleCityMarker';
 import {GOOGLE_DARK_STYLE} from './googleDarkStyle';
 
-function toGoogleCamera({lat, lon, zoom}: TileCamera): Camera {
+function convertToGoogleCamera({lat, lon, zoom}: TileCamera): Camera {
   return {center: {latitude: lat, longitude: lon}, zoom, heading: 0, pitch: 0};
 }
 
@@ -48,9 +48,9 @@ export function GoogleTileMap({
       return;
     }
     if (isMotionReduced) {
-      mapRef.current?.setCamera(toGoogleCamera(camera));
+      mapRef.current?.setCamera(convertToGoogleCamera(camera));
     } else {
-      mapRef.current?.animateCamera(toGoogleCamera(camera), {
+      mapRef.current?.animateCamera(convertToGoogleCamera(camera), {
         duration: CAMERA_ANIMATION_MS,
       });
     }
@@ -61,7 +61,7 @@ export function GoogleTileMap({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialCamera={toGoogleCamera(camera)}
+      initialCamera={convertToGoogleCamera(camera)}
       mapPadding={{...padding, left: 0, right: 0}}
       paddingAdjustmentBehavior="never"
       mapType={mapStyle === 'satellite' ? 'hybrid' : 'standard'}

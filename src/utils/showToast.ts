@@ -7,11 +7,11 @@ import {
 import Toast from 'react-native-root-toast';
 
 import {getThemeColors} from '@/constants/colors';
+import {GUTTER} from '@/constants/layout';
 import {FONT_FAMILIES, TEXT_SIZES} from '@/constants/typography';
 
 const DURATION_MS = 2500;
 const BOTTOM_OFFSET = 56;
-const GUTTER = 20;
 const MAX_WIDTH = 390;
 
 let visibleToast: unknown;

@@ -1,4 +1,9 @@
-import {formatTimeDifference, formatUtcOffset, getWallClock} from './time';
+import {
+  formatShortTimeDifference,
+  formatTimeDifference,
+  formatUtcOffset,
+  getWallClock,
+} from './time';
 
 it.each([
   ['Europe/London', '2027-03-28T00:59Z', 'Sun 00:59'],
@@ -29,4 +34,8 @@ it.each([
   [15, '15 min ahead'],
 ])('formats a difference of %i minutes as %s', (minutes, expected) => {
   expect(formatTimeDifference(minutes)).toBe(expected);
+});
+
+it('shortens the minutes of a difference to a fraction of an hour', () => {
+  expect(formatShortTimeDifference(345)).toBe('5¾ h ahead');
 });

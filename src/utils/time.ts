@@ -74,3 +74,11 @@ export function formatTimeDifference(differenceMinutes: number): string {
   const direction = differenceMinutes > 0 ? 'ahead' : 'behind';
   return `${formatDuration(Math.abs(differenceMinutes))} ${direction}`;
 }
+
+/** Formats 330 as "5½ h ahead", to fit a header. */
+export function formatShortTimeDifference(differenceMinutes: number): string {
+  return formatTimeDifference(differenceMinutes)
+    .replace(' h 15 min', '¼ h')
+    .replace(' h 30 min', '½ h')
+    .replace(' h 45 min', '¾ h');
+}

@@ -104,11 +104,11 @@ describe("the second time zone's ranges", () => {
 });
 
 it("gives the current minute on the first time zone's clock", () => {
-  const {currentMinute} = compareWorkingHours(
+  const {currentMinuteOfDay} = compareWorkingHours(
     'Asia/Kolkata',
     LONDON,
     Date.parse('2027-01-15T20:00Z'),
   );
 
-  expect(currentMinute).toBe(90);
+  expect(currentMinuteOfDay).toBe(90);
 });

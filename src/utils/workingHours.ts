@@ -22,7 +22,7 @@ export interface WorkingHoursComparison {
   /** Two ranges when the second time zone works across the first one's midnight. */
   secondRanges: MinuteRange[];
   overlap: (MinuteRange & TimeInterval) | null;
-  currentMinute: number;
+  currentMinuteOfDay: number;
 }
 
 /** The second lookup corrects the offset when a clock change lies between `wallClockMs` and the instant. */
@@ -73,7 +73,7 @@ export function compareWorkingHours(
       .map(convertToRange)
       .filter(({start, end}) => start < end),
     overlap: overlap ? {...overlap, ...convertToRange(overlap)} : null,
-    currentMinute: getMinuteOfDay(epochMs),
+    currentMinuteOfDay: getMinuteOfDay(epochMs),
   };
 }
 

@@ -15,6 +15,6 @@ export class StationError extends Error {
 }
 
 export interface StationClient {
-  /** Resolves to the stations around `centre`, nearest first. Rejects with a `StationError`. */
-  fetchStations(centre: Coordinates): Promise<Station[]>;
+  /** Resolves to the stations around `center`, nearest first. Rejects with a `StationError`. */
+  fetchStations(center: Coordinates): Promise<Station[]>;
 }

@@ -1,7 +1,7 @@
 import {startStubServer} from '../../../test/startStubServer';
 import {createOverpassClient} from './createOverpassClient';
 
-const CENTRE = {lat: -33.87, lon: 151.21};
+const CENTER = {lat: -33.87, lon: 151.21};
 
 let server;
 
@@ -9,7 +9,7 @@ function fetchStations(scenario) {
   return createOverpassClient({
     url: `${server.getUrl('stations', scenario)}/api/interpreter`,
     userAgent: 'WorldCityGuide/1.0.0',
-  }).fetchStations(CENTRE);
+  }).fetchStations(CENTER);
 }
 
 beforeEach(async () => {
@@ -21,7 +21,7 @@ afterEach(() => {
   return server.close();
 });
 
-it('sends a form whose only field is the query around the centre', async () => {
+it('sends a form whose only field is the query around the center', async () => {
   await fetchStations('ok');
 
   const [{headers, body}] = server.requests;

@@ -34,10 +34,10 @@ export function createOverpassClient({
     ...(userAgent && {'User-Agent': userAgent}),
   };
   return {
-    async fetchStations(centre) {
+    async fetchStations(center) {
       const {status, body} = await postWithDeadline({
         url,
-        body: `data=${encodeURIComponent(buildQuery(centre))}`,
+        body: `data=${encodeURIComponent(buildQuery(center))}`,
         headers,
         timeoutMs: REQUEST_TIMEOUT_MS,
       }).catch((error: TransportError) => {
@@ -48,7 +48,7 @@ export function createOverpassClient({
           BUSY_STATUSES.includes(status) ? 'busy' : 'invalidResponse',
         );
       }
-      return parseStations(body, centre);
+      return parseStations(body, center);
     },
   };
 }

@@ -15,9 +15,9 @@ const NEIGHBOUR_OFFSETS = [-ROW_STRIDE, 0, ROW_STRIDE].flatMap(rowOffset => [
 /** Stations by cell index. */
 type Grid = Map<number, Station[]>;
 
-function getCellIndex({lat, lon}: Coordinates, centre: Coordinates): number {
+function getCellIndex({lat, lon}: Coordinates, center: Coordinates): number {
   const cellWidthDegrees =
-    CELL_HEIGHT_DEGREES / Math.cos((centre.lat * Math.PI) / 180);
+    CELL_HEIGHT_DEGREES / Math.cos((center.lat * Math.PI) / 180);
   return (
     Math.floor(lat / CELL_HEIGHT_DEGREES) * ROW_STRIDE +
     Math.floor(lon / cellWidthDegrees)
@@ -48,7 +48,7 @@ function hasNeighbour(
  */
 export function mergeDuplicateStations(
   stations: Station[],
-  centre: Coordinates,
+  center: Coordinates,
 ): Station[] {
   const gridsByNameKey = new Map<string, Grid>();
   const uniqueStations: Station[] = [];
@@ -59,7 +59,7 @@ export function mergeDuplicateStations(
   ];
 
   for (const station of candidates) {
-    const cellIndex = getCellIndex(station, centre);
+    const cellIndex = getCellIndex(station, center);
     const grids = getNameKeys(station).map(nameKey => {
       const grid: Grid = gridsByNameKey.get(nameKey) ?? new Map();
       gridsByNameKey.set(nameKey, grid);

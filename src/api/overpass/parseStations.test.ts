@@ -7,19 +7,19 @@ import {calculateDistanceKm} from '@/utils/distance';
 import {StationError} from './StationClient';
 import {parseStations} from './parseStations';
 
-const CENTRE = {lat: 48.8534, lon: 2.3488};
+const CENTER = {lat: 48.8534, lon: 2.3488};
 const KM_PER_DEGREE = 111.195;
 const METRO = {railway: 'station', station: 'subway'};
 
 let nextId = 1;
 
 function createNode(tags, northKm = 0) {
-  const lat = CENTRE.lat + northKm / KM_PER_DEGREE;
-  return {type: 'node', id: nextId++, lat, lon: CENTRE.lon, tags};
+  const lat = CENTER.lat + northKm / KM_PER_DEGREE;
+  return {type: 'node', id: nextId++, lat, lon: CENTER.lon, tags};
 }
 
 function parseElements(...elements) {
-  return parseStations({elements}, CENTRE);
+  return parseStations({elements}, CENTER);
 }
 
 function parseTags(tags) {
@@ -30,33 +30,33 @@ describe('elements', () => {
   it('converts a node that has only the subway tag', () => {
     const tags = {name: 'Châtelet', station: 'subway'};
 
-    expect(parseElements({type: 'node', id: 7, ...CENTRE, tags})).toEqual([
+    expect(parseElements({type: 'node', id: 7, ...CENTER, tags})).toEqual([
       {
         id: 'node/7',
         name: 'Châtelet',
         localName: null,
         type: 'metro',
-        ...CENTRE,
+        ...CENTER,
         distanceKm: 0,
       },
     ]);
   });
 
-  it.each(['way', 'relation'])('locates a %s at its centre', type => {
+  it.each(['way', 'relation'])('locates a %s at its center', type => {
     const tags = {...METRO, name: 'Nord'};
 
-    expect(parseElements({type, id: 7, center: CENTRE, tags})).toMatchObject([
-      {id: `${type}/7`, ...CENTRE},
+    expect(parseElements({type, id: 7, center: CENTER, tags})).toMatchObject([
+      {id: `${type}/7`, ...CENTER},
     ]);
   });
 
-  it('drops a relation without a centre', () => {
+  it('drops a relation without a center', () => {
     const tags = {...METRO, name: 'Nord'};
 
     expect(parseElements({type: 'relation', id: 7, tags})).toEqual([]);
   });
 
-  it('sorts by distance from the centre', () => {
+  it('sorts by distance from the center', () => {
     const stations = parseElements(
       createNode({name: 'Far'}, 9),
       createNode({name: 'Near'}, -1),
@@ -201,7 +201,7 @@ describe('failures', () => {
   it('rejects partial elements that come with a remark', () => {
     const body = {elements: [createNode({name: 'Nord'})], remark: 'timed out'};
 
-    expect(() => parseStations(body, CENTRE)).toThrow('kind: busy');
+    expect(() => parseStations(body, CENTER)).toThrow('kind: busy');
   });
 
   it('rejects a node without coordinates instead of skipping it', () => {
@@ -213,13 +213,13 @@ describe('failures', () => {
   it('accepts 20,000 elements', () => {
     const elements = Array(20_000).fill(createNode({name: 'Nord'}));
 
-    expect(parseStations({elements}, CENTRE)).toHaveLength(1);
+    expect(parseStations({elements}, CENTER)).toHaveLength(1);
   });
 
   it('rejects 20,001 elements', () => {
     const elements = Array(20_001).fill(createNode({name: 'Nord'}));
 
-    expect(() => parseStations({elements}, CENTRE)).toThrow(
+    expect(() => parseStations({elements}, CENTER)).toThrow(
       'kind: tooManyElements',
     );
   });
@@ -240,7 +240,7 @@ describe('failures', () => {
 
     function hasValidOutcome(body) {
       try {
-        const stations = parseStations(body, CENTRE);
+        const stations = parseStations(body, CENTER);
         return v.is(stationCacheSchema.entries.stations, stations);
       } catch (error) {
         return error instanceof StationError;

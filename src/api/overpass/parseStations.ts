@@ -51,7 +51,7 @@ function getElements(body: unknown): unknown[] {
 }
 
 /** Returns null for a valid element that is not a usable station. */
-function parseElement(input: unknown, centre: Coordinates): Station | null {
+function parseElement(input: unknown, center: Coordinates): Station | null {
   const result = v.safeParse(elementSchema, input);
   // Skipping it could cache a broken response as a short or empty list.
   if (!result.success) {
@@ -72,17 +72,17 @@ function parseElement(input: unknown, centre: Coordinates): Station | null {
     type,
     lat: position.lat,
     lon: position.lon,
-    distanceKm: calculateDistanceKm(centre, position),
+    distanceKm: calculateDistanceKm(center, position),
   };
 }
 
-/** Converts the JSON `body` of an Overpass response to stations, nearest to `centre` first. Throws a `StationError`. */
-export function parseStations(body: unknown, centre: Coordinates): Station[] {
+/** Converts the JSON `body` of an Overpass response to stations, nearest to `center` first. Throws a `StationError`. */
+export function parseStations(body: unknown, center: Coordinates): Station[] {
   const stations = getElements(body)
-    .map(element => parseElement(element, centre))
+    .map(element => parseElement(element, center))
     .filter(station => station !== null)
     .filter(station => station.distanceKm <= STATION_RADIUS_KM);
-  return mergeDuplicateStations(stations, centre).sort(
+  return mergeDuplicateStations(stations, center).sort(
     (first, second) => first.distanceKm - second.distanceKm,
   );
 }

@@ -2,17 +2,14 @@ import type {Bank, Catalog, Facility, PostalEntry} from '@/models/catalog';
 import type {City} from '@/models/city';
 import {INFO_ROW_IDS, type SearchEntry} from '@/models/search';
 
-/** Common names that the catalog's country names do not contain, by ISO code. */
-const COUNTRY_ALIASES: Record<string, string[]> = {
-  AE: ['UAE'],
-  CZ: ['Czech Republic'],
-  GB: ['UK', 'Great Britain'],
-  NL: ['Holland'],
-  TR: ['Turkey'],
-  US: ['United States of America'],
-};
+import {listCityNames} from '../listCityNames';
 
 type InfoEntryFields = Omit<SearchEntry, 'city' | 'tab'>;
+
+/** Reduces "New York Stock Exchange" to "NYSE". */
+function getInitials(name: string): string {
+  return (name.match(/\b[A-Z]/g) ?? []).join('');
+}
 
 function listInfoEntries(city: City): SearchEntry[] {
   const isoCodes = [city.countryIso2, city.countryIso3];
@@ -20,12 +17,7 @@ function listInfoEntries(city: City): SearchEntry[] {
     {
       kind: 'City',
       title: city.name,
-      names: [
-        city.name,
-        ...city.aliases,
-        city.country,
-        ...(COUNTRY_ALIASES[city.countryIso2] ?? []),
-      ],
+      names: listCityNames(city),
       codes: [],
     },
     {
@@ -34,8 +26,16 @@ function listInfoEntries(city: City): SearchEntry[] {
       title: city.currencyName,
       detail: city.currencyCode,
       names: [city.currencyName],
-      codes: [city.currencyCode, ...city.otherCurrencyCodes],
+      codes: [city.currencyCode],
     },
+    ...city.otherCurrencyCodes.map((code): InfoEntryFields => ({
+      kind: 'Currency',
+      rowId: INFO_ROW_IDS.otherCurrencies,
+      title: code,
+      detail: 'Also in use',
+      names: [],
+      codes: [code],
+    })),
     {
       kind: 'ISO',
       rowId: INFO_ROW_IDS.iso,
@@ -56,7 +56,8 @@ function listInfoEntries(city: City): SearchEntry[] {
       rowId: INFO_ROW_IDS.exchanges,
       title: name,
       names: [name],
-      codes: [mic],
+      // Two initials would hide ISO codes and the starts of names.
+      codes: [mic, getInitials(name)].filter(code => code.length > 2),
     })),
   ];
   return entries.map(entry => ({...entry, city, tab: 'info'}));

@@ -25,6 +25,7 @@ describe('the first result', () => {
     ['a currency name', 'swiss franc', 'Currency', 'Swiss Franc'],
     ['an ISO code', 'prt', 'ISO', 'Portugal'],
     ['an exchange', 'nasdaq', 'Exchange', 'Nasdaq'],
+    ["an exchange's initials", 'nyse', 'Exchange', 'New York Stock Exchange'],
     ['a dotless i', 'beyazit', 'Postal', 'Beyazıt'],
     ['a barred l', 'bialoleka', 'Postal', 'Białołęka'],
     ['a slashed o', 'norrebro', 'Postal', 'Nørrebro'],

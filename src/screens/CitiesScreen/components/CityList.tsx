@@ -2,6 +2,7 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 
 import {SectionLabel} from '@/components/SectionLabel';
+import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {City} from '@/models/city';
 import {formatCount} from '@/utils/format';
 
@@ -21,7 +22,7 @@ export function CityList({cities}: CityListProps): ReactElement {
       data={cities}
       renderItem={renderItem}
       keyExtractor={city => city.id}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={
         <SectionLabel label={formatCount(cities.length, 'city', 'cities')} />
       }

@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {CityRow} from '@/components/CityRow';
 import {FavouriteButton} from '@/components/FavouriteButton';
 import {LocalTime} from '@/components/LocalTime';
+import {useOpenCity} from '@/hooks/useOpenCity';
 import type {City} from '@/models/city';
 
 interface CityListItemProps {
@@ -11,7 +11,7 @@ interface CityListItemProps {
 }
 
 export function CityListItem({city}: CityListItemProps): ReactElement {
-  const navigation = useNavigation();
+  const openCity = useOpenCity();
   return (
     <CityRow
       city={city}
@@ -23,9 +23,7 @@ export function CityListItem({city}: CityListItemProps): ReactElement {
         />
       }
       action={<FavouriteButton city={city} />}
-      onPress={() =>
-        navigation.navigate('CityDetail', {cityId: city.id, tab: 'info'})
-      }
+      onPress={() => openCity(city.id)}
     />
   );
 }

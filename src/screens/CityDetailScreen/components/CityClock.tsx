@@ -3,10 +3,10 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {currentMinuteAtom} from '@/atoms/clock';
+import {minuteStartMsAtom} from '@/atoms/clock';
 import {Text} from '@/components/Text';
 import {
-  formatTimeDifference,
+  formatShortTimeDifference,
   getUtcOffsetMinutes,
   getWallClock,
 } from '@/utils/time';
@@ -17,11 +17,11 @@ interface CityClockProps {
 
 /** The city's time and weekday, and the difference from the phone's time. */
 export function CityClock({timeZone}: CityClockProps): ReactElement {
-  const currentMinute = useAtomValue(currentMinuteAtom);
-  const wallClock = getWallClock(timeZone, currentMinute);
+  const minuteStartMs = useAtomValue(minuteStartMsAtom);
+  const wallClock = getWallClock(timeZone, minuteStartMs);
   const differenceMinutes =
-    getUtcOffsetMinutes(timeZone, currentMinute) -
-    dayjs(currentMinute).utcOffset();
+    getUtcOffsetMinutes(timeZone, minuteStartMs) -
+    dayjs(minuteStartMs).utcOffset();
 
   return (
     <View accessible className="max-w-[36%] items-end">
@@ -33,7 +33,7 @@ export function CityClock({timeZone}: CityClockProps): ReactElement {
         color="headerTextSecondary"
         className="text-right"
         hasLimitedScale>
-        {`${wallClock.format('ddd')} · ${formatTimeDifference(differenceMinutes)}`}
+        {`${wallClock.format('ddd')} · ${formatShortTimeDifference(differenceMinutes)}`}
       </Text>
     </View>
   );

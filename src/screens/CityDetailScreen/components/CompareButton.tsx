@@ -22,8 +22,7 @@ export function CompareButton({city}: CompareButtonProps): ReactElement {
         onPress={() => setIsPickerOpen(true)}
       />
       <CityPickerSheet
-        title={`Compare ${city.name} with`}
-        excludedCityId={city.id}
+        otherCity={city}
         isOpen={isPickerOpen}
         onSelect={secondCity =>
           navigation.navigate('Compare', {

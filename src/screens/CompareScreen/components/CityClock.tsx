@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {currentMinuteAtom} from '@/atoms/clock';
+import {minuteStartMsAtom} from '@/atoms/clock';
 import {Text} from '@/components/Text';
 import {getWallClock} from '@/utils/time';
 
@@ -11,7 +11,7 @@ interface CityClockProps {
 }
 
 export function CityClock({timeZone}: CityClockProps): ReactElement {
-  const wallClock = getWallClock(timeZone, useAtomValue(currentMinuteAtom));
+  const wallClock = getWallClock(timeZone, useAtomValue(minuteStartMsAtom));
   return (
     <View accessible>
       <Text size="display" weight="bold" color="white" hasLimitedScale>

@@ -40,8 +40,7 @@ export function CityHeading({
       </Pressable>
       <CityClock timeZone={city.timeZone} />
       <CityPickerSheet
-        title={`Compare ${otherCity.name} with`}
-        excludedCityId={otherCity.id}
+        otherCity={otherCity}
         isOpen={isPickerOpen}
         onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}

@@ -45,18 +45,23 @@ export function Comparison({cities, onChange}: ComparisonProps): ReactElement {
           onPress={() => onChange({first: second, second: first})}
         />
       </View>
-      <ScrollView contentContainerClassName="grow bg-header">
-        <View className="flex-row flex-wrap gap-y-4 px-gutter pb-5">
-          <CityHeading
-            city={first}
-            otherCity={second}
-            onChange={city => onChange({first: city, second})}
-          />
-          <CityHeading
-            city={second}
-            otherCity={first}
-            onChange={city => onChange({first, second: city})}
-          />
+      <ScrollView
+        // The city pickers' modals are descendants, so by default this view would capture their first tap.
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow bg-header">
+        <View className="px-gutter pb-5">
+          <View className="flex-row flex-wrap gap-y-4">
+            <CityHeading
+              city={first}
+              otherCity={second}
+              onChange={city => onChange({first: city, second})}
+            />
+            <CityHeading
+              city={second}
+              otherCity={first}
+              onChange={city => onChange({first, second: city})}
+            />
+          </View>
         </View>
         <View className="grow rounded-t-sheet bg-background px-gutter">
           <TimeAndDistance {...cities} />

@@ -2,7 +2,7 @@ import Plug from 'lucide-react-native/icons/plug';
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 
-import {hasVoltageMismatch} from '@/catalog/plugs';
+import {formatVoltage, hasVoltageMismatch} from '@/catalog/plugs';
 
 import type {CityPair} from '../CityPair';
 import {describeAdapterNeed} from '../describeAdapterNeed';
@@ -31,8 +31,4 @@ export function PlugComparison(cities: CityPair): ReactElement {
       />
     </Section>
   );
-}
-
-function formatVoltage(voltages: number[]): string {
-  return `${voltages.join(' or ')}\u00a0V`;
 }

@@ -29,8 +29,7 @@ export function SecondCityPrompt({
         <Button label="Choose a city" onPress={() => setIsPickerOpen(true)} />
       </StatusMessage>
       <CityPickerSheet
-        title={`Compare ${first.name} with`}
-        excludedCityId={first.id}
+        otherCity={first}
         isOpen={isPickerOpen}
         onSelect={onSelect}
         onClose={() => setIsPickerOpen(false)}

@@ -4,7 +4,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {currentMinuteAtom} from '@/atoms/clock';
+import {minuteStartMsAtom} from '@/atoms/clock';
 import {useSetting} from '@/hooks/useSetting';
 import {calculateDistanceKm, formatDistance} from '@/utils/distance';
 import {
@@ -18,9 +18,9 @@ import {SummaryRow} from './SummaryRow';
 
 export function TimeAndDistance({first, second}: CityPair): ReactElement {
   const [unit] = useSetting('unit');
-  const currentMinute = useAtomValue(currentMinuteAtom);
-  const firstOffset = getUtcOffsetMinutes(first.timeZone, currentMinute);
-  const secondOffset = getUtcOffsetMinutes(second.timeZone, currentMinute);
+  const minuteStartMs = useAtomValue(minuteStartMsAtom);
+  const firstOffset = getUtcOffsetMinutes(first.timeZone, minuteStartMs);
+  const secondOffset = getUtcOffsetMinutes(second.timeZone, minuteStartMs);
   return (
     <View className="gap-3 pb-4 pt-5">
       {firstOffset === secondOffset ? (

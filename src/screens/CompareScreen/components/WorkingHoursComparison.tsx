@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {currentMinuteAtom} from '@/atoms/clock';
+import {minuteStartMsAtom} from '@/atoms/clock';
 import {Note} from '@/components/Note';
 import {Text} from '@/components/Text';
 import {formatDuration, formatLocalTime, getWallClock} from '@/utils/time';
@@ -26,11 +26,11 @@ function describeInterval(
 
 export function WorkingHoursComparison(cities: CityPair): ReactElement {
   const {first, second} = cities;
-  const {firstRanges, secondRanges, overlap, currentMinute} =
+  const {firstRanges, secondRanges, overlap, currentMinuteOfDay} =
     compareWorkingHours(
       first.timeZone,
       second.timeZone,
-      useAtomValue(currentMinuteAtom),
+      useAtomValue(minuteStartMsAtom),
     );
   return (
     <Section title="Working hours" caption={`Today, ${first.name} time`}>
@@ -39,13 +39,13 @@ export function WorkingHoursComparison(cities: CityPair): ReactElement {
           cityName={first.name}
           ranges={firstRanges}
           overlap={overlap}
-          currentMinute={currentMinute}
+          currentMinuteOfDay={currentMinuteOfDay}
         />
         <WorkingHoursStrip
           cityName={second.name}
           ranges={secondRanges}
           overlap={overlap}
-          currentMinute={currentMinute}
+          currentMinuteOfDay={currentMinuteOfDay}
         />
         <HourAxis />
       </View>

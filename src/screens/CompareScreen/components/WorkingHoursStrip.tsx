@@ -12,7 +12,7 @@ interface WorkingHoursStripProps {
   cityName: string;
   ranges: MinuteRange[];
   overlap: MinuteRange | null;
-  currentMinute: number;
+  currentMinuteOfDay: number;
 }
 
 function convertToPercentage(minutes: number): `${number}%` {
@@ -31,7 +31,7 @@ export function WorkingHoursStrip({
   cityName,
   ranges,
   overlap,
-  currentMinute,
+  currentMinuteOfDay,
 }: WorkingHoursStripProps): ReactElement {
   return (
     <View accessible className="gap-1">
@@ -61,7 +61,7 @@ export function WorkingHoursStrip({
         </View>
         <View
           className="absolute -top-0.5 -ml-px h-6 w-0.5 rounded-full bg-text"
-          style={{left: convertToPercentage(currentMinute)}}
+          style={{left: convertToPercentage(currentMinuteOfDay)}}
         />
       </View>
     </View>

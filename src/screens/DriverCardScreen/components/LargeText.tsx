@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 import {Text, type TextProps} from '@/components/Text';
+import {GUTTER} from '@/constants/layout';
 
-const GUTTER = 20;
 /** A character's width as a share of the font size, in bold, rounded up. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 const LINE_HEIGHT_RATIO = 1.2;

@@ -7,9 +7,8 @@ import {Icon} from '@/components/Icon';
 import {LocalTime} from '@/components/LocalTime';
 import {Text} from '@/components/Text';
 import {FLOATING_SHADOW} from '@/constants/colors';
+import {useOpenCity} from '@/hooks/useOpenCity';
 import type {City} from '@/models/city';
-
-import {useOpenCity} from '../hooks/useOpenCity';
 
 interface CityCardProps {
   city: City;

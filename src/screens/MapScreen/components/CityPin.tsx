@@ -11,20 +11,20 @@ import type {MapStyle} from '@/models/settings';
 import {getPinCenter, getPinDiameter} from '../geometry/pinGeometry';
 import type {Pin} from '../geometry/pins';
 import {FlagPin} from './FlagPin';
-import {PinName} from './PinName';
+import {PinLabelText} from './PinLabelText';
 
 interface CityPinProps {
   pin: Pin;
   worldSize: DerivedValue<number>;
   /** The map style that the city's name is drawn on. Null leaves the name out. */
-  labelStyle: MapStyle | null;
+  labelMapStyle: MapStyle | null;
   onSelect: (pin: Pin) => void;
 }
 
 function CityPinBase({
   pin,
   worldSize,
-  labelStyle,
+  labelMapStyle,
   onSelect,
 }: CityPinProps): ReactElement {
   const {city, placement, label} = pin;
@@ -44,12 +44,12 @@ function CityPinBase({
         onPress={() => onSelect(pin)}>
         <FlagPin city={city} />
       </Pressable>
-      {label && labelStyle && (
-        <PinName
+      {label && labelMapStyle && (
+        <PinLabelText
           name={city.name}
           label={label}
           worldSize={worldSize}
-          mapStyle={labelStyle}
+          mapStyle={labelMapStyle}
         />
       )}
     </Animated.View>

@@ -41,7 +41,7 @@ function PinLayerBase({
           key={pin.city.id}
           pin={pin}
           worldSize={worldSize}
-          labelStyle={
+          labelMapStyle={
             pin.label && settledZoom >= pin.label.minZoom ? mapStyle : null
           }
           onSelect={onSelect}

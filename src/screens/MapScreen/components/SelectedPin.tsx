@@ -8,12 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {PIN_DIAMETER} from '@/constants/map';
+import {useOpenCity} from '@/hooks/useOpenCity';
 
 import {CALLOUT_SCREEN_MARGIN, getCalloutPosition} from '../geometry/callout';
 import type {Camera, Viewport} from '../geometry/camera';
 import {getPinCenter} from '../geometry/pinGeometry';
 import type {Pin} from '../geometry/pins';
-import {useOpenCity} from '../hooks/useOpenCity';
 import {CityCallout} from './CityCallout';
 import {FlagPin} from './FlagPin';
 

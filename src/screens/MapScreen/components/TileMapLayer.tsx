@@ -2,13 +2,13 @@ import {clsx} from 'clsx';
 import {type ReactElement, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
+import {useOpenCity} from '@/hooks/useOpenCity';
 import {useServices} from '@/hooks/useServices';
 import type {TileCameraChange, TileMapProps} from '@/services/TileMap';
 
 import type {MapFocus} from '../MapFocus';
 import {createTileMarkers} from '../geometry/tileGeometry';
 import type {CameraController} from '../hooks/useCamera';
-import {useOpenCity} from '../hooks/useOpenCity';
 import {useTileCamera} from '../hooks/useTileCamera';
 import {CityCallout} from './CityCallout';
 import {FlagPin} from './FlagPin';

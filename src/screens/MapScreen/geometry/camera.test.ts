@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import {MAX_ZOOM} from '@/constants/map';
 
 import {
+  convertToWorldPoint,
   createCamera,
   getViewportCenter,
   panCamera,
-  toWorldPoint,
   zoomCamera,
 } from './camera';
 import {fitContinent, fitWorld} from './fitCamera';
@@ -84,11 +84,11 @@ describe.each(VIEWPORTS)('at $width dp', viewport => {
 
   it('keeps the point under a pinch in place', () => {
     const focalPoint = {x: center.x + 50, y: center.y - 30};
-    const {x, y} = toWorldPoint(worldCamera, focalPoint);
+    const {x, y} = convertToWorldPoint(worldCamera, focalPoint);
 
     const camera = zoomCamera(worldCamera, 4, focalPoint, limits);
 
-    expect(toWorldPoint(camera, focalPoint)).toEqual({
+    expect(convertToWorldPoint(camera, focalPoint)).toEqual({
       x: expect.closeTo(x, 9),
       y: expect.closeTo(y, 9),
     });
@@ -119,9 +119,9 @@ describe.each(VIEWPORTS)('at $width dp', viewport => {
         expect(camera.left).toBeGreaterThanOrEqual(
           viewport.width - camera.worldSize,
         );
-        expect(Math.abs(toWorldPoint(camera, center).y - 0.5)).toBeLessThan(
-          0.4,
-        );
+        expect(
+          Math.abs(convertToWorldPoint(camera, center).y - 0.5),
+        ).toBeLessThan(0.4);
       }),
       {seed: 1},
     );

@@ -34,7 +34,7 @@ export function getViewportCenter({width, height, padding}: Viewport): Point {
   return {x: width / 2, y: (padding.top + height - padding.bottom) / 2};
 }
 
-export function toWorldPoint(camera: Camera, screenPoint: Point): Point {
+export function convertToWorldPoint(camera: Camera, screenPoint: Point): Point {
   'worklet';
   return {
     x: (screenPoint.x - camera.left) / camera.worldSize,
@@ -57,7 +57,7 @@ export function createCamera(
 }
 
 /** Keeps the world's side edges off the screen, and the inhabited latitudes on it. */
-export function constrainCamera(
+function constrainCamera(
   camera: Camera,
   {viewport, worldCamera}: CameraLimits,
 ): Camera {
@@ -65,7 +65,7 @@ export function constrainCamera(
   const {worldSize} = camera;
   const center = getViewportCenter(viewport);
   const centeredTop =
-    center.y - toWorldPoint(worldCamera, center).y * worldSize;
+    center.y - convertToWorldPoint(worldCamera, center).y * worldSize;
   const range = VERTICAL_RANGE * (worldSize - worldCamera.worldSize / 2);
   return {
     worldSize,
@@ -100,7 +100,11 @@ export function zoomCamera(
     getWorldSize(MAX_ZOOM),
   );
   return constrainCamera(
-    createCamera(toWorldPoint(camera, focalPoint), focalPoint, worldSize),
+    createCamera(
+      convertToWorldPoint(camera, focalPoint),
+      focalPoint,
+      worldSize,
+    ),
     limits,
   );
 }

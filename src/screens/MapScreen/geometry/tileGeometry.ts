@@ -3,16 +3,19 @@ import type {TileCamera, TileMarker} from '@/services/TileMap';
 import {
   type Camera,
   type Viewport,
+  convertToWorldPoint,
   getViewportCenter,
-  toWorldPoint,
 } from './camera';
 import {getZoom, unprojectPoint} from './mercator';
 import {getPinCenter} from './pinGeometry';
 import {PINS} from './pins';
 
-export function toTileCamera(camera: Camera, viewport: Viewport): TileCamera {
+export function convertToTileCamera(
+  camera: Camera,
+  viewport: Viewport,
+): TileCamera {
   return {
-    ...unprojectPoint(toWorldPoint(camera, getViewportCenter(viewport))),
+    ...unprojectPoint(convertToWorldPoint(camera, getViewportCenter(viewport))),
     zoom: getZoom(camera.worldSize),
   };
 }

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import type {TileCamera} from '@/services/TileMap';
 
 import type {MapFocus} from '../MapFocus';
-import {toTileCamera} from '../geometry/tileGeometry';
+import {convertToTileCamera} from '../geometry/tileGeometry';
 import type {CameraController} from './useCamera';
 
 /** Follows the bundled map while the tile map is hidden, and only the continent chips once it is visible. */
@@ -13,14 +13,14 @@ export function useTileCamera(
   isVisible: boolean,
 ): TileCamera {
   const [tileCamera, setTileCamera] = useState(() =>
-    toTileCamera(settledCamera, viewport),
+    convertToTileCamera(settledCamera, viewport),
   );
   const continentCamera = focus.area === 'world' ? null : focusCamera;
   const target = continentCamera ?? (isVisible ? null : settledCamera);
 
   useEffect(() => {
     if (target) {
-      setTileCamera(toTileCamera(target, viewport));
+      setTileCamera(convertToTileCamera(target, viewport));
     }
   }, [target, viewport]);
 

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
 import type {NearbyCity} from '@/catalog/findNearestCities';
 import {CityRow} from '@/components/CityRow';
 import {Text} from '@/components/Text';
+import {useOpenCity} from '@/hooks/useOpenCity';
 import {useSetting} from '@/hooks/useSetting';
 import {formatDistance} from '@/utils/distance';
 
@@ -13,7 +13,7 @@ interface NearbyCityListProps {
 }
 
 export function NearbyCityList({cities}: NearbyCityListProps): ReactElement {
-  const navigation = useNavigation();
+  const openCity = useOpenCity();
   const [unit] = useSetting('unit');
   return (
     <ScrollView className="flex-1">
@@ -26,7 +26,7 @@ export function NearbyCityList({cities}: NearbyCityListProps): ReactElement {
               {formatDistance(distanceKm, unit)}
             </Text>
           }
-          onPress={() => navigation.navigate('CityDetail', {cityId: city.id})}
+          onPress={() => openCity(city.id)}
         />
       ))}
     </ScrollView>

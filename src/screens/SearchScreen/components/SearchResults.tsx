@@ -13,6 +13,7 @@ import {BottomInset} from '@/components/BottomInset';
 import {Note} from '@/components/Note';
 import {SectionLabel} from '@/components/SectionLabel';
 import {StatusMessage} from '@/components/StatusMessage';
+import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {SearchKind, SearchResult} from '@/models/search';
 
 import {SearchResultRow} from './SearchResultRow';
@@ -64,7 +65,7 @@ export const SearchResults = memo(function SearchResultList({
       data={items}
       renderItem={renderItem}
       getItemType={item => typeof item}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListFooterComponent={

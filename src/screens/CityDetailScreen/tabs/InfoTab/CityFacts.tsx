@@ -23,7 +23,11 @@ export function CityFacts({city}: CityFactsProps): ReactElement {
         codes={[city.currencyCode]}
       />
       {city.otherCurrencyCodes.length > 0 && (
-        <FactRow label="Also in use" codes={city.otherCurrencyCodes} />
+        <FactRow
+          id={INFO_ROW_IDS.otherCurrencies}
+          label="Also in use"
+          codes={city.otherCurrencyCodes}
+        />
       )}
       <FactRow label="Dialling code" codes={[city.dialCode]} />
       <FactRow label="Language" value={city.languages.join(', ')} />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {formatVoltage} from '@/catalog/plugs';
 import {CodeChip} from '@/components/CodeChip';
 import {Text} from '@/components/Text';
 import {useSetting} from '@/hooks/useSetting';
@@ -26,7 +27,7 @@ export function TravelFacts({city}: TravelFactsProps): ReactElement {
         Getting there and around
       </Text>
       <FactRow label="Plug types" value={city.plugTypes.join(', ')} />
-      <FactRow label="Voltage" value={`${city.voltage.join(' or ')} V`} />
+      <FactRow label="Voltage" value={formatVoltage(city.voltage)} />
       <FactRow
         label="Driving side"
         value={city.drivingSide === 'left' ? 'Left' : 'Right'}

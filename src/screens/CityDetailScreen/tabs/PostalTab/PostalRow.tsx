@@ -22,18 +22,18 @@ export function PostalRow({
 }: PostalRowProps): ReactElement {
   const caption = scope && SCOPE_CAPTIONS[scope];
   return (
-    <DetailRow
-      id={id}
-      className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 py-2">
-      <View className="min-w-[55%] grow basis-0">
-        <Text weight="medium">{district}</Text>
-        {caption && (
-          <Text size="caption" color="textSecondary">
-            {caption}
-          </Text>
-        )}
+    <DetailRow id={id} className="min-h-14 justify-center py-2">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="min-w-[55%] grow basis-0">
+          <Text weight="medium">{district}</Text>
+          {caption && (
+            <Text size="caption" color="textSecondary">
+              {caption}
+            </Text>
+          )}
+        </View>
+        {code && <CodeChip code={code} />}
       </View>
-      {code && <CodeChip code={code} />}
     </DetailRow>
   );
 }

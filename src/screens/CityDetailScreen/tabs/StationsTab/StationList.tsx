@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {BottomInset} from '@/components/BottomInset';
 import {Note} from '@/components/Note';
 import {SegmentedControl} from '@/components/SegmentedControl';
+import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import {useSetting} from '@/hooks/useSetting';
 import {
   STATION_RADIUS_KM,
@@ -17,8 +18,6 @@ import {formatCount} from '@/utils/format';
 import {StationRow} from './StationRow';
 
 const FILTER_LABELS = {all: 'All', ...STATION_TYPE_LABELS};
-// FlashList would otherwise scroll the filter away to keep a row in place.
-const KEEP_SCROLL_OFFSET = {disabled: true};
 
 type StationFilter = keyof typeof FILTER_LABELS;
 
@@ -49,7 +48,7 @@ export function StationList({
       data={filteredStations}
       keyExtractor={station => station.id}
       renderItem={({item}) => <StationRow station={item} unit={unit} />}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={
         <View className="border-b border-divider px-gutter pt-4">
           <SegmentedControl

@@ -50,7 +50,7 @@ export function MonthlyClimate({
       <ChartLegend unit={unit} />
       <View className="rounded-card bg-surface">
         <MonthStepper {...selection} />
-        <View className="flex-row flex-wrap justify-center gap-y-2 px-3 pb-3">
+        <View className="flex-row flex-wrap justify-center gap-y-2 pb-3">
           {Object.entries(figures).map(([label, value]) => (
             <View
               key={label}

@@ -13,7 +13,7 @@ import type {MapStyle} from '@/models/settings';
 import {getZoom} from '../geometry/mercator';
 import {type PinLabel, getLabelRect} from '../geometry/pinGeometry';
 
-interface PinNameProps {
+interface PinLabelTextProps {
   name: string;
   label: PinLabel;
   worldSize: DerivedValue<number>;
@@ -32,12 +32,12 @@ const TEXT_ALIGN_BY_SIDE = {
   left: 'right',
 } as const;
 
-export function PinName({
+export function PinLabelText({
   name,
   label: {side, minZoom},
   worldSize,
   mapStyle,
-}: PinNameProps): ReactElement {
+}: PinLabelTextProps): ReactElement {
   const {left, top, width} = getLabelRect(name, side);
   const colors = MAP_COLORS[mapStyle];
   const visibilityStyle = useAnimatedStyle(() => ({
