@@ -8,8 +8,6 @@ import {pressButton, pressControl, renderApp} from './renderApp';
 const [hospital] = getFacilities('paris', 'hospital');
 const fullAddress = `${hospital.address}, Paris, France`;
 
-afterEach(() => jest.useRealTimers());
-
 describe('acceptance check 5: copy', () => {
   it('puts the exact code on the clipboard and shows "Copied"', async () => {
     const {clipboard} = await renderApp('city/paris/banks');

@@ -13,8 +13,6 @@ function searchPicker(query) {
   fireEvent.changeText(screen.getByLabelText('Search cities'), query);
 }
 
-jest.useFakeTimers();
-
 describe('choosing cities', () => {
   it('opens from City Detail with the picked city', async () => {
     await renderAppAt(JANUARY_EVENING, 'city/london/info');

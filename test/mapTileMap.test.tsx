@@ -23,7 +23,6 @@ import {pressControl} from './renderApp';
 let tileMap;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   tileMap = createFakeTileMap();
 });
 

@@ -179,6 +179,8 @@ describe('privacy', () => {
   });
 
   it('passes the position to no store, request, link or log', async () => {
+    // The seconds of a stored timestamp could otherwise read like a coordinate.
+    jest.useFakeTimers({now: Date.parse('2027-01-15T09:00Z')});
     const spies = [
       jest.spyOn(globalThis, 'fetch'),
       ...['log', 'info', 'debug', 'warn', 'error'].map(level =>

@@ -3,8 +3,6 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {pressButton, pressControl, renderApp} from './renderApp';
 import {renderAppAt} from './renderAppAt';
 
-jest.useFakeTimers();
-
 describe('climate chart', () => {
   function openInfo(cityId, settings) {
     return renderAppAt('2027-01-15T12:00Z', `city/${cityId}/info`, settings);

@@ -10,8 +10,6 @@ function getHighlightedRow() {
   return within(screen.getByLabelText('Search result'));
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('acceptance check 4: SWIFT search', () => {
   it('lists a bank for the first four letters of its code', async () => {
     await renderApp('search');
@@ -70,7 +68,6 @@ it('searches for an example when it is pressed', async () => {
 
 it('searches 250 ms after the last keystroke', async () => {
   await renderApp('search');
-  jest.useFakeTimers();
   await typeQuery('ginza');
 
   act(() => jest.advanceTimersByTime(249));

@@ -40,10 +40,6 @@ async function reopenTab() {
   await pressControl('tab', 'Stations');
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('acceptance check 11: stations failure', () => {
   let server;
 
@@ -168,7 +164,7 @@ describe('the cache', () => {
   });
 
   it('shows the date of the saved list', async () => {
-    jest.useFakeTimers({now: new Date(2027, 0, 10, 12), advanceTimers: true});
+    jest.useFakeTimers({now: new Date(2027, 0, 10, 12)});
 
     await renderApp(PATH, {appStore: createCachedStore(6)});
 
@@ -233,7 +229,6 @@ describe('the cache', () => {
   ])(
     'is refreshed after the clock moves %s in a session',
     async (_, offsetMs) => {
-      jest.useFakeTimers({advanceTimers: true});
       const {stationClient} = await renderApp(PATH);
       await screen.findByText('Ginza');
       stationClient.fetchStations.mockResolvedValue([
