@@ -1,14 +1,14 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {type ReactElement, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import {filterCities} from '@/catalog/filterCities';
 import {MAX_QUERY_LENGTH} from '@/catalog/search/searchCatalog';
-import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {City} from '@/models/city';
 
 import {CityRow} from './CityRow';
+import {RowList} from './RowList';
 import {SearchField} from './SearchField';
 import {StatusMessage} from './StatusMessage';
 
@@ -48,16 +48,13 @@ export function CityPicker({
           help="Check the spelling, or try a country."
         />
       ) : (
-        <FlashList
+        <RowList
           ref={listRef}
           data={cities}
           keyExtractor={city => city.id}
           renderItem={({item: city}) => (
             <CityRow city={city} onPress={() => onSelect(city)} />
           )}
-          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       )}
     </View>

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import {type ReactElement, useState} from 'react';
 
 import {CATALOG} from '@/catalog/rows';
 import {SOURCES} from '@/catalog/sources';
 import {BottomInset} from '@/components/BottomInset';
+import {RowList} from '@/components/RowList';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SectionLabel} from '@/components/SectionLabel';
@@ -38,7 +38,7 @@ export function DataSourcesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Data sources" hasBackButton />
-      <FlashList
+      <RowList
         data={items}
         getItemType={item => typeof item}
         renderItem={({item}) =>

@@ -1,8 +1,8 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 
+import {RowList} from '@/components/RowList';
 import {SectionLabel} from '@/components/SectionLabel';
-import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {City} from '@/models/city';
 import {formatCount} from '@/utils/format';
 
@@ -18,11 +18,10 @@ function renderItem({item}: ListRenderItemInfo<City>): ReactElement {
 
 export function CityList({cities}: CityListProps): ReactElement {
   return (
-    <FlashList
+    <RowList
       data={cities}
       renderItem={renderItem}
       keyExtractor={city => city.id}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={
         <SectionLabel label={formatCount(cities.length, 'city', 'cities')} />
       }

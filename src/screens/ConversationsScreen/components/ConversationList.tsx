@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useSetAtom} from 'jotai';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
@@ -6,6 +5,7 @@ import {View} from 'react-native';
 import {deleteConversationAtom} from '@/atoms/conversations';
 import {BottomInset} from '@/components/BottomInset';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
+import {RowList} from '@/components/RowList';
 import {type ConversationSummary, formatTitle} from '@/models/conversation';
 
 import {ConversationRow} from './ConversationRow';
@@ -31,7 +31,7 @@ export function ConversationList({
 
   return (
     <View className="flex-1">
-      <FlashList
+      <RowList
         data={summaries}
         keyExtractor={summary => summary.id}
         renderItem={({item}) => (

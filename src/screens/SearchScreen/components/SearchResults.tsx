@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {useAtomValue} from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {type ReactElement, memo, useEffect, useMemo, useRef} from 'react';
@@ -11,9 +7,9 @@ import {searchIndexAtom} from '@/atoms/searchIndex';
 import {MAX_RESULT_COUNT, searchCatalog} from '@/catalog/search/searchCatalog';
 import {BottomInset} from '@/components/BottomInset';
 import {Note} from '@/components/Note';
+import {RowList} from '@/components/RowList';
 import {SectionLabel} from '@/components/SectionLabel';
 import {StatusMessage} from '@/components/StatusMessage';
-import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import type {SearchKind, SearchResult} from '@/models/search';
 
 import {SearchResultRow} from './SearchResultRow';
@@ -60,14 +56,11 @@ export const SearchResults = memo(function SearchResultList({
     );
   }
   return (
-    <FlashList
+    <RowList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       getItemType={item => typeof item}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       ListFooterComponent={
         <>
           {items.length - groups.length === MAX_RESULT_COUNT && (

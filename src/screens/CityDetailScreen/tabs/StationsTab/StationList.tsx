@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {BottomInset} from '@/components/BottomInset';
 import {Note} from '@/components/Note';
+import {RowList} from '@/components/RowList';
 import {SegmentedControl} from '@/components/SegmentedControl';
-import {FIXED_SCROLL_POSITION} from '@/constants/layout';
 import {useSetting} from '@/hooks/useSetting';
 import {
   STATION_RADIUS_KM,
@@ -44,11 +43,10 @@ export function StationList({
   );
 
   return (
-    <FlashList
+    <RowList
       data={filteredStations}
       keyExtractor={station => station.id}
       renderItem={({item}) => <StationRow station={item} unit={unit} />}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={
         <View className="border-b border-divider px-gutter pt-4">
           <SegmentedControl
