@@ -72,3 +72,16 @@ test.describe('at twice the font size on a narrow phone', () => {
     });
   });
 });
+
+test('finds a hospital offline and dials it', async ({page}) => {
+  await page.goto('/search?offline=1');
+  await page.getByRole('searchbox').fill('tokyo hospitals');
+  await page.getByRole('button', {name: /St. Luke's/}).click();
+
+  await page
+    .getByRole('group', {name: 'Search result'})
+    .getByRole('link', {name: /^Call/})
+    .click();
+
+  await expect(page.getByText(/A phone would dial \+81\d+/)).toBeVisible();
+});

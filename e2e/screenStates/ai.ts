@@ -128,7 +128,7 @@ export const AI_STATES: ScreenState[] = [
       await openHistory(page);
       await pressButton(page, 'Clear all');
     },
-    expectedText: 'Clear all conversations?',
+    expectedText: 'Clear your history?',
   },
   {
     name: 'ai-key-checking',

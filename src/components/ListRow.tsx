@@ -40,7 +40,7 @@ export function ListRow({
         {badge}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <View className="min-w-[55%] shrink grow basis-0">
+            <View className="min-w-[61%] shrink grow basis-0">
               <Text weight="semibold">{title}</Text>
               {subtitle !== undefined && (
                 <Text size="caption" color="textSecondary">

@@ -37,7 +37,7 @@ export function StatusMessage({
 
         size="heading"
         weight="bold"
-        className="mt-5 text-center">
+        className="-mx-4 mt-5 text-center">
         {title}
       </Text>
       {help !== undefined && (

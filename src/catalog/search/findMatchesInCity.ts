@@ -6,8 +6,10 @@ import {removeSpaces} from './normalizeSearchText';
 import {type SearchIndex, findTermsEqualTo} from './searchIndex';
 
 const KINDS_BY_WORD = new Map<string, SearchKind>([
+  ['ambulance', 'Hospital'],
   ['bank', 'Bank'],
   ['currency', 'Currency'],
+  ['emergency', 'Hospital'],
   ['hospital', 'Hospital'],
   ['hotel', 'Hotel'],
   ['postal code', 'Postal'],

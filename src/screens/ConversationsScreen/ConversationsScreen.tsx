@@ -63,7 +63,7 @@ export function ConversationsScreen({
         </StatusMessage>
       )}
       <ConfirmationSheet
-        title="Clear all conversations?"
+        title="Clear your history?"
         message="Every conversation will be deleted from this phone. This can't be undone."
         confirmLabel="Clear all conversations"
         isOpen={isConfirming}

@@ -6,15 +6,16 @@ import {BackButton} from '@/components/BackButton';
 import {FavouriteButton} from '@/components/FavouriteButton';
 import {FlagBadge} from '@/components/FlagBadge';
 import {IconButton} from '@/components/IconButton';
+import {LocalTime} from '@/components/LocalTime';
 import {Text} from '@/components/Text';
 import {useLinkActions} from '@/hooks/useLinkActions';
 import type {City} from '@/models/city';
 
 import {formatShareText} from '../formatShareText';
-import {CityClock} from './CityClock';
 import {CompareButton} from './CompareButton';
+import {TimeDifference} from './TimeDifference';
 
-const LONG_NAME_LENGTH = 11;
+const LONG_NAME_LENGTH = 9;
 // Without the mark, a right-to-left local name would reverse the whole line.
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
@@ -51,19 +52,35 @@ export function CityHeader({city}: CityHeaderProps): ReactElement {
           className="bg-headerRaised"
         />
         <View className="flex-1">
-          <Text
-            role="heading"
-            size={city.name.length >= LONG_NAME_LENGTH ? 'heading' : 'title'}
-            weight="bold"
-            color="white"
-            hasLimitedScale>
-            {city.name}
-          </Text>
-          <Text size="caption" color="headerTextSecondary" hasLimitedScale>
-            {subtitle}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text
+              role="heading"
+              size={city.name.length >= LONG_NAME_LENGTH ? 'heading' : 'title'}
+              weight="bold"
+              color="white"
+              className="min-w-[60%] grow basis-0"
+              hasLimitedScale>
+              {city.name}
+            </Text>
+            <LocalTime
+              timeZone={city.timeZone}
+              size="title"
+              weight="bold"
+              color="white"
+              hasLimitedScale
+            />
+          </View>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text
+              size="caption"
+              color="headerTextSecondary"
+              className="min-w-[46%] grow basis-0"
+              hasLimitedScale>
+              {subtitle}
+            </Text>
+            <TimeDifference timeZone={city.timeZone} />
+          </View>
         </View>
-        <CityClock timeZone={city.timeZone} />
       </View>
     </View>
   );

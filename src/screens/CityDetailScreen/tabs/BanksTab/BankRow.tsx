@@ -22,8 +22,10 @@ export function BankRow({
   return (
     <DetailRow id={id} className="py-2.5">
       <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-3">
-        <View className="min-w-[150px] grow basis-0 flex-row items-center gap-3">
-          <IconBadge glyph={Landmark} />
+        <View className="min-w-[110px] grow basis-0 flex-row items-center gap-3 min-[360px]:min-w-[150px]">
+          <View className="hidden min-[360px]:flex">
+            <IconBadge glyph={Landmark} />
+          </View>
           <Text weight="semibold" className="flex-1">
             {name}
           </Text>

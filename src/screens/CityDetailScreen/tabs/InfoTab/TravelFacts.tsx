@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {formatVoltage} from '@/catalog/plugs';
-import {CodeChip} from '@/components/CodeChip';
 import {Text} from '@/components/Text';
 import {useSetting} from '@/hooks/useSetting';
 import type {City} from '@/models/city';
 import {formatDistance} from '@/utils/distance';
 
-import {DetailRow} from '../../components/DetailRow';
+import {CodeRow} from '../../components/CodeRow';
 import {FactRow} from './FactRow';
 
 interface TravelFactsProps {
@@ -33,20 +31,13 @@ export function TravelFacts({city}: TravelFactsProps): ReactElement {
         value={city.drivingSide === 'left' ? 'Left' : 'Right'}
       />
       {city.airports.map(({iata, name, distanceKm}) => (
-        <DetailRow
+        <CodeRow
           key={iata}
           id={iata}
-          className="min-h-row flex-row items-center gap-3 py-2">
-          <View className="flex-1">
-            <Text size="secondary" weight="medium">
-              {name}
-            </Text>
-            <Text size="caption" color="textSecondary">
-              {`${formatDistance(distanceKm, unit)} from the centre`}
-            </Text>
-          </View>
-          <CodeChip code={iata} />
-        </DetailRow>
+          title={name}
+          caption={`${formatDistance(distanceKm, unit)} from the centre`}
+          code={iata}
+        />
       ))}
     </>
   );

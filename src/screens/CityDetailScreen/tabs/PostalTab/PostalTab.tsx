@@ -6,9 +6,15 @@ import {Note} from '@/components/Note';
 import {StatusMessage} from '@/components/StatusMessage';
 import type {City} from '@/models/city';
 
+import {CodeRow} from '../../components/CodeRow';
 import {DetailList} from '../../components/DetailList';
 import {SourceFooter} from '../../components/SourceFooter';
-import {PostalRow} from './PostalRow';
+
+const SCOPE_CAPTIONS = {
+  area: null,
+  prefix: 'Start of the code only',
+  example: 'Example; the area has other codes',
+};
 
 interface PostalTabProps {
   city: City;
@@ -33,8 +39,14 @@ export function PostalTab({city}: PostalTabProps): ReactElement {
           className="mx-gutter mb-1 mt-4 rounded-card bg-surface p-3"
         />
       )}
-      {entries.map(entry => (
-        <PostalRow key={entry.id} entry={entry} />
+      {entries.map(({id, district, scope, code}) => (
+        <CodeRow
+          key={id}
+          id={id}
+          title={district}
+          caption={scope && SCOPE_CAPTIONS[scope]}
+          code={code}
+        />
       ))}
       <SourceFooter
         advice="Confirm the address with the recipient before you post anything."
