@@ -48,11 +48,11 @@ export function CityHeader({city}: CityHeaderProps): ReactElement {
       <View className="flex-row items-center gap-3 px-gutter">
         <FlagBadge
           flagEmoji={city.flagEmoji}
-          size={52}
+          size={48}
           className="bg-headerRaised"
         />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-1">
             <Text
               role="heading"
               size={city.name.length >= LONG_NAME_LENGTH ? 'heading' : 'title'}

@@ -24,7 +24,7 @@ export function CityStatistics({city}: CityStatisticsProps): ReactElement {
             <View
               key={label}
               accessible
-              className="min-w-[48%] max-w-full grow rounded-card bg-surface pl-3 pr-1 py-2.5">
+              className="min-w-[48.5%] max-w-full grow rounded-card bg-surface pl-3 pr-1 py-2.5">
               <View className="flex-row items-center gap-2">
                 <Icon glyph={glyph} color="accent" size={18} />
                 <Text weight="bold">{value}</Text>
