@@ -23,6 +23,7 @@ beforeAll(() => {
 });
 
 async function launchApp(url = null) {
+  jest.useFakeTimers();
   Linking.getInitialURL.mockResolvedValue(url);
   render(<Root />);
   await waitFor(() => expect(BootSplash.hide).toHaveBeenCalled());
