@@ -88,6 +88,11 @@ export const PLANNING_STATES: ScreenState[] = [
     expectedText: 'Copy address',
   },
   {
+    name: 'driver-card-right-to-left-name',
+    url: '/driver/casablanca-clinique-des-specialites-achifaa',
+    expectedText: 'Casablanca',
+  },
+  {
     name: 'driver-card-not-found',
     url: '/driver/unknown',
     expectedText: 'Not found',

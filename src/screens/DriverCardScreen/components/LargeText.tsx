@@ -32,6 +32,8 @@ export function LargeText({
   return (
     <Text
       allowFontScaling={false}
+      // Without it, a line that starts in Arabic or Hebrew aligns to the right.
+      className="text-left"
       style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO}}
       {...textProps}>
       {text}
